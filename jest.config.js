@@ -1,0 +1,28 @@
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  '@reduxjs',
+  '@exodus',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'htmlparser2',
+  'dom',
+  'entities',
+  'p-limit',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['src', 'dev', 'test'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
+  // The first test of a file also transforms the lazily imported modules on a cold cache.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,66 @@
+import type { AccentName } from '../types/settings';
+
+export type ColorScheme = 'light' | 'dark';
+
+export const accentColors: Record<AccentName, Record<ColorScheme, string>> = {
+  blue: { light: '#0B6FC2', dark: '#3DAEF5' },
+  teal: { light: '#087A78', dark: '#2EC4B6' },
+  green: { light: '#1B7A3A', dark: '#3FC56B' },
+  orange: { light: '#B8500A', dark: '#FF9442' },
+  red: { light: '#C92A2E', dark: '#FF6B6B' },
+  pink: { light: '#C2186F', dark: '#FF6FB5' },
+  purple: { light: '#6F42D8', dark: '#A98BFF' },
+  graphite: { light: '#3E4A55', dark: '#B4BFC9' },
+};
+
+const lightColors = {
+  background: '#FFFFFF',
+  surface: '#F3F5F7',
+  card: '#FFFFFF',
+  text: '#0F1419',
+  secondaryText: '#536471',
+  separator: '#E5E7EB',
+  onAccent: '#FFFFFF',
+  success: accentColors.green.light,
+  warning: '#8A5A00',
+  danger: accentColors.red.light,
+  pressed: '#0F14190F',
+  match: '#FFE9A3',
+  activeMatch: '#FFB43B',
+  onActiveMatch: '#0F1419',
+};
+
+export const baseColors: Record<ColorScheme, typeof lightColors> = {
+  light: lightColors,
+  dark: {
+    background: '#000000',
+    surface: '#16181C',
+    card: '#16181C',
+    text: '#F2F4F5',
+    secondaryText: '#8B98A5',
+    separator: '#2F3336',
+    onAccent: '#000000',
+    success: accentColors.green.dark,
+    warning: '#F2B83B',
+    danger: accentColors.red.dark,
+    pressed: '#F2F4F514',
+    match: '#4D3B00',
+    activeMatch: '#F2B83B',
+    onActiveMatch: '#000000',
+  },
+};
+
+/** Colours over images and in the media viewer, equal in both themes. */
+export const mediaColors = {
+  background: '#000000',
+  scrim: '#000000B3',
+  transparent: '#00000000',
+  text: '#FFFFFF',
+  secondaryText: '#D5DBE0',
+  track: '#FFFFFF59',
+};
+
+/** Returns `color` (`#RRGGBB`) at an opacity on which `color` keeps a contrast of 4.5:1. */
+export function getTintColor(color: string, scheme: ColorScheme): string {
+  return `${color}${scheme === 'dark' ? '29' : '12'}`;
+}

@@ -1,0 +1,5 @@
+export interface SourceRating {
+  domain: string;
+  rating: 'high' | 'mixed' | 'low';
+  note: string;
+}
