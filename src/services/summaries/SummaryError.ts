@@ -1,4 +1,5 @@
-export type SummaryErrorKind = 'unavailable' | 'refused' | 'contextExceeded' | 'busy' | 'failed';
+export type SummaryErrorKind =
+  'unavailable' | 'refused' | 'contextExceeded' | 'busy' | 'cancelled' | 'failed';
 
 export class SummaryError extends Error {
   constructor(
