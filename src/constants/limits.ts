@@ -31,3 +31,12 @@ export const MAX_SHARE_CARD_TEXT_LENGTH = 1200;
 export const STORED_CONTENT_LIFETIME_MS = 48 * millisecondsInHour;
 export const TOMBSTONE_LIFETIME_MS = 30 * millisecondsInDay;
 export const SYNC_WRITE_DELAY_MS = 2000;
+/** The quota of iCloud key-value storage. */
+export const MAX_LIVE_SYNC_BYTES = 1_000_000;
+
+export const MAX_STORED_FEED_POST_COUNT = 50;
+/** Characters of JSON. Android's AsyncStorage cannot read a value over 2 MB. */
+export const MAX_STORED_FEED_LENGTH = 500_000;
+export const MAX_THREAD_VISIT_COUNT = 1000;
+/** Responses of each kind that stay in memory after their screen closes. */
+export const MAX_UNUSED_CACHE_ENTRY_COUNT = 10;

@@ -9,7 +9,11 @@ export interface UnloadedReplies {
   hasContinuation: boolean;
 }
 
-export interface Comment extends UnloadedReplies {
+export interface Replies extends UnloadedReplies {
+  children: Comment[];
+}
+
+export interface Comment extends Replies {
   id: string;
   author: string;
   /** Markdown source. */
@@ -27,7 +31,6 @@ export interface Comment extends UnloadedReplies {
   isModerator: boolean;
   isPinned: boolean;
   isEdited: boolean;
-  children: Comment[];
 }
 
 export interface Thread extends UnloadedReplies {
