@@ -1,0 +1,11 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- app/fonts.gradle supplies the font files. -->
+<font-family xmlns:app="http://schemas.android.com/apk/res-auto">
+  <font app:font="@font/inter_400regular" app:fontStyle="normal" app:fontWeight="400" />
+  <font app:font="@font/inter_400regular_italic" app:fontStyle="italic" app:fontWeight="400" />
+  <font app:font="@font/inter_500medium" app:fontStyle="normal" app:fontWeight="500" />
+  <font app:font="@font/inter_600semibold" app:fontStyle="normal" app:fontWeight="600" />
+  <font app:font="@font/inter_700bold" app:fontStyle="normal" app:fontWeight="700" />
+  <font app:font="@font/inter_700bold_italic" app:fontStyle="italic" app:fontWeight="700" />
+  <font app:font="@font/inter_800extrabold" app:fontStyle="normal" app:fontWeight="800" />
+</font-family>
