@@ -1,0 +1,36 @@
+import { Linking } from 'react-native';
+import { systemLinks } from './systemLinks';
+
+const linking = jest.mocked(Linking);
+
+it('reports the URL that launched the app', async () => {
+  const listener = jest.fn();
+  linking.getInitialURL.mockResolvedValue('wallflower://r/science');
+
+  systemLinks.subscribe(listener);
+  await linking.getInitialURL();
+
+  expect(listener.mock.calls).toEqual([['wallflower://r/science']]);
+});
+
+it('reports only later URLs after a launch without one', async () => {
+  const listener = jest.fn();
+  linking.getInitialURL.mockResolvedValue(null);
+  systemLinks.subscribe(listener);
+  await linking.getInitialURL();
+
+  linking.addEventListener.mock.lastCall?.[1]({ url: 'wallflower://r/books' });
+
+  expect(listener.mock.calls).toEqual([['wallflower://r/books']]);
+});
+
+it('does not report the launch URL after the listener is removed', async () => {
+  const listener = jest.fn();
+  linking.getInitialURL.mockResolvedValue('wallflower://r/science');
+  const unsubscribe = systemLinks.subscribe(listener);
+
+  unsubscribe();
+  await linking.getInitialURL();
+
+  expect(listener).not.toHaveBeenCalled();
+});
