@@ -1,7 +1,7 @@
 export type Attributes = Partial<Record<string, string>>;
 
 /** What the markup of an element says about its text. */
-export type ElementKind = 'content' | 'boilerplate' | 'neutral';
+export type ElementKind = 'content' | 'neutral' | 'boilerplate' | 'discussion';
 
 export const HEADING_TAGS = new Set(['h1', 'h2', 'h3', 'h4', 'h5', 'h6']);
 
@@ -46,6 +46,7 @@ const BOILERPLATE_WORDS = new Set(
   }).flatMap((words) => words.split(' ')),
 );
 
+const DISCUSSION_NAME_PATTERN = /(?:^|\s)comments?[-_]?(?:area|container|list|section)?(?:\s|$)/i;
 const CONTENT_NAME_PATTERN = /(?:article|entry|post|story)[-_]*(?:body|content|text)/i;
 /** Names of a state or a taxonomy term, such as `has-sidebar` and `tag-cookies`. */
 const MODIFIER_NAME_PATTERN =
@@ -87,6 +88,12 @@ export function classifyElement(tagName: string, attributes: Attributes): Elemen
   // The ID of a heading is a slug of its text.
   const id = HEADING_TAGS.has(tagName) ? '' : (attributes.id ?? '');
   const names = `${className} ${id} ${itemprop}`.replace(MODIFIER_NAME_PATTERN, '');
-  if (names.match(WORD_PATTERN)?.some(isBoilerplateWord)) return 'boilerplate';
+  if (names.match(WORD_PATTERN)?.some(isBoilerplateWord)) {
+    return DISCUSSION_NAME_PATTERN.test(names) ? 'discussion' : 'boilerplate';
+  }
   return CONTENT_NAME_PATTERN.test(names) ? 'content' : 'neutral';
+}
+
+export function isExcludedKind(kind: ElementKind): boolean {
+  return kind === 'boilerplate' || kind === 'discussion';
 }

@@ -1,3 +1,4 @@
+import { isExcludedKind, type ElementKind } from './classifyElement';
 import type { Container, Page, TextBlock } from './parsePage';
 
 /** Labels, dates and menu items are shorter than this, and score almost nothing. */
@@ -5,8 +6,16 @@ const LABEL_LENGTH = 25;
 /** The part of a section's score that its parent receives. Below 1, the tightest container wins. */
 const NESTING_FACTOR = 0.7;
 const CONTENT_FACTOR = 1.3;
-/** Above 0, because a class name such as `sidebar-layout` can be on an ancestor of the article. */
-const BOILERPLATE_FACTOR = 0.3;
+/**
+ * Applied to a container and its descendants. None is 0, because a class name such as
+ * `sidebar-layout` can be on an ancestor of the article.
+ */
+const KIND_WEIGHTS: Record<ElementKind, number> = {
+  content: 1,
+  neutral: 1,
+  boilerplate: 0.3,
+  discussion: 0.01,
+};
 /** How many levels above the best container the other parts of a split article can branch off. */
 const MAX_PART_DISTANCE = 3;
 
@@ -40,7 +49,7 @@ function scoreContainers({ blocks, containers }: Page): Scores {
 
   for (const block of blocks) addScore(block.container, scoreBlock(block));
   for (const container of containers) {
-    if (container.kind === 'boilerplate') continue;
+    if (isExcludedKind(container.kind)) continue;
     const score = scores.get(container) ?? 0;
     addScore(container.parent, isSection(container) ? score * NESTING_FACTOR : score);
   }
@@ -63,8 +72,8 @@ function findBestContainer(containers: Container[], scores: Scores): Container |
   let bestContainer = null;
   let bestScore = 0;
   for (const container of [...containers].reverse()) {
-    const isPenalised = container.kind === 'boilerplate' && !layoutContainers.has(container);
-    const weight = (weights.get(container.parent) ?? 1) * (isPenalised ? BOILERPLATE_FACTOR : 1);
+    const ownWeight = layoutContainers.has(container) ? 1 : KIND_WEIGHTS[container.kind];
+    const weight = (weights.get(container.parent) ?? 1) * ownWeight;
     weights.set(container, weight);
     if (TEXT_TAGS.has(container.tagName)) continue;
 
@@ -107,7 +116,8 @@ export function findArticleContainers(page: Page): Container[] {
   const scores = scoreContainers(page);
   const bestContainer = findBestContainer(page.containers, scores);
   if (!bestContainer) return [];
-  if (bestContainer.className === '') return [bestContainer];
+  const hasDistinctMarkup = bestContainer.className !== '' || bestContainer.tagName === 'section';
+  if (!hasDistinctMarkup) return [bestContainer];
 
   const scope = findPartScope(bestContainer);
   const otherParts = page.containers.filter(

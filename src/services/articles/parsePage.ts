@@ -2,6 +2,7 @@ import { decodeHTML } from 'entities/decode';
 import { Parser, type Handler } from 'htmlparser2';
 import {
   classifyElement,
+  HEADING_TAGS,
   isInlineBoilerplate,
   type Attributes,
   type ElementKind,
@@ -69,6 +70,11 @@ function normaliseText(rawText: string): string {
     .replace(COLLAPSIBLE_WHITESPACE_PATTERN, ' ');
 }
 
+/** False for a named anchor and for the permalink that wraps the text of a heading. */
+function isOutgoingLink({ href }: Attributes, container: Container): boolean {
+  return href !== undefined && !(href.startsWith('#') && HEADING_TAGS.has(container.tagName));
+}
+
 class PageHandler implements Partial<Handler> {
   readonly page: Page = {
     blocks: [],
@@ -106,7 +112,7 @@ class PageHandler implements Partial<Handler> {
       attributes,
       isBlock,
       isSkipped: SKIPPED_TAGS.has(tagName) || isInlineBoilerplate(tagName, attributes),
-      isLink: parent.isLink || (tagName === 'a' && attributes.href !== undefined),
+      isLink: parent.isLink || (tagName === 'a' && isOutgoingLink(attributes, parent.container)),
       isPreformatted: parent.isPreformatted || tagName === 'pre',
       container: isBlock
         ? this.createContainer(tagName, attributes, parent.container)

@@ -1,4 +1,4 @@
-import { HEADING_TAGS } from './classifyElement';
+import { HEADING_TAGS, isExcludedKind } from './classifyElement';
 import { findArticleContainers } from './findArticleContainers';
 import type { Container, Page, TextBlock } from './parsePage';
 
@@ -62,7 +62,7 @@ function trimBlocks(blocks: TextBlock[]): TextBlock[] {
 export function selectArticleBlocks(page: Page): TextBlock[] {
   const articleContainers = new Set<Container | null>(findArticleContainers(page));
   for (const container of [...page.containers].reverse()) {
-    if (container.kind !== 'boilerplate' && articleContainers.has(container.parent)) {
+    if (!isExcludedKind(container.kind) && articleContainers.has(container.parent)) {
       articleContainers.add(container);
     }
   }
