@@ -1,62 +1,75 @@
 import { foldText } from './foldText';
 import { isWholeWordMatch } from './isWholeWordMatch';
-import { findTokenEnd, getToken } from './tokens';
 
-interface TrieNode {
-  isKeywordEnd: boolean;
-  childByToken: Map<string, TrieNode>;
+/**
+ * Splits folded text into terms: runs of digits and basic Latin, Greek, Cyrillic, Hebrew, Arabic
+ * and Devanagari letters. All of these are word characters, so each term of a keyword is also a
+ * term of any text that contains the keyword. A `\p{L}` class would be much slower on Hermes.
+ */
+const TERM_SEPARATOR_PATTERN = /[^a-z0-9α-ωа-џ\u05D0-\u05EA\u0621-\u064A\u0904-\u0939]+/;
+const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
+
+interface KeywordIndex {
+  /** Each keyword is listed under its longest term. */
+  keywordsByTerm: Map<string, string[]>;
+  /** Keywords with no term, such as emoji and Japanese words. They are candidates for every text. */
+  unindexedKeywords: string[];
 }
 
-function createTrieNode(): TrieNode {
-  return { isKeywordEnd: false, childByToken: new Map() };
+function collapseWhitespace(text: string): string {
+  return text.replace(IRREGULAR_WHITESPACE_PATTERN, ' ');
 }
 
-function insertKeyword(root: TrieNode, keyword: string): void {
-  let node = root;
-  let index = 0;
-  while (index < keyword.length) {
-    const endIndex = findTokenEnd(keyword, index);
-    const token = getToken(keyword, index, endIndex);
-    const child = node.childByToken.get(token) ?? createTrieNode();
-    node.childByToken.set(token, child);
-    node = child;
-    index = endIndex;
+function getLongestTerm(keyword: string): string {
+  return keyword
+    .split(TERM_SEPARATOR_PATTERN)
+    .reduce((longestTerm, term) => (term.length > longestTerm.length ? term : longestTerm));
+}
+
+function createKeywordIndex(keywords: readonly string[]): KeywordIndex {
+  const keywordsByTerm = new Map<string, string[]>();
+  const unindexedKeywords: string[] = [];
+  for (const rawKeyword of keywords) {
+    const keyword = collapseWhitespace(foldText(rawKeyword)).trim();
+    const term = getLongestTerm(keyword);
+    if (term !== '')
+      keywordsByTerm.set(term, keywordsByTerm.get(term)?.concat(keyword) ?? [keyword]);
+    else if (keyword !== '') unindexedKeywords.push(keyword);
   }
-  node.isKeywordEnd = true;
+  return { keywordsByTerm, unindexedKeywords };
 }
 
-function hasKeywordAt(root: TrieNode, text: string, startIndex: number): boolean {
-  let node: TrieNode | undefined = root;
-  let index = startIndex;
-  while (node && index < text.length) {
-    const endIndex = findTokenEnd(text, index);
-    node = node.childByToken.get(getToken(text, index, endIndex));
-    if (node?.isKeywordEnd && isWholeWordMatch(text, startIndex, endIndex)) return true;
-    index = endIndex;
-  }
-  return false;
+function findCandidateKeywords(
+  { keywordsByTerm, unindexedKeywords }: KeywordIndex,
+  foldedText: string,
+): string[] {
+  const terms = foldedText.split(TERM_SEPARATOR_PATTERN).filter((term) => keywordsByTerm.has(term));
+  if (terms.length === 0) return unindexedKeywords;
+  const indexedKeywords = [...new Set(terms)].flatMap((term) => keywordsByTerm.get(term) ?? []);
+  return [...indexedKeywords, ...unindexedKeywords];
 }
 
-function containsKeyword(root: TrieNode, text: string): boolean {
-  const firstTokens = root.childByToken;
-  let index = 0;
-  while (index < text.length) {
-    const endIndex = findTokenEnd(text, index);
-    if (firstTokens.has(text.slice(index, endIndex)) && hasKeywordAt(root, text, index))
-      return true;
-    // No keyword starts with whitespace, so the space after a token needs no look-up.
-    index = text[endIndex] === ' ' ? endIndex + 1 : endIndex;
+function containsWholeWord(foldedText: string, keyword: string): boolean {
+  let index = foldedText.indexOf(keyword);
+  while (index !== -1) {
+    if (isWholeWordMatch(foldedText, index, index + keyword.length)) return true;
+    index = foldedText.indexOf(keyword, index + 1);
   }
   return false;
 }
 
 /**
- * Returns a predicate that is true when a text contains one of `keywords` as whole words.
- * The keywords form a trie of tokens, so the cost of a scan does not depend on their count.
+ * Returns a predicate that is true when a text contains one of `keywords` as whole words. One pass
+ * over the text selects the keywords that can occur in it, and only those are searched for.
  */
 export function createKeywordMatcher(keywords: readonly string[]): (text: string) => boolean {
-  if (keywords.length === 0) return () => false;
-  const root = createTrieNode();
-  for (const keyword of keywords) insertKeyword(root, foldText(keyword).trim());
-  return (text) => text !== '' && containsKeyword(root, foldText(text));
+  const keywordIndex = createKeywordIndex(keywords);
+  return (text) => {
+    if (keywords.length === 0 || text === '') return false;
+    const foldedText = foldText(text);
+    const candidates = findCandidateKeywords(keywordIndex, foldedText);
+    const hasPhrase = candidates.some((keyword) => keyword.includes(' '));
+    const searchedText = hasPhrase ? collapseWhitespace(foldedText) : foldedText;
+    return candidates.some((keyword) => containsWholeWord(searchedText, keyword));
+  };
 }

@@ -26,7 +26,9 @@ function normaliseDomain(text: string): string | null {
   // Every rule covers subdomains, so a leading `*.` adds nothing.
   const hostname = parseTypedUrl(text.replace(/^\*?\./, ''))?.hostname ?? '';
   const domain = removeWwwPrefix(hostname.toLowerCase()).replace(/\.$/, '');
-  return DOMAIN_PATTERN.test(domain) ? domain : null;
+  // `URL` expands a number such as 123 to the IPv4 address 0.0.0.123.
+  const isExpandedNumber = /^[\d.]+$/.test(domain) && !text.includes(domain);
+  return DOMAIN_PATTERN.test(domain) && !isExpandedNumber ? domain : null;
 }
 
 function normaliseKeyword(text: string): string | null {
