@@ -32,6 +32,8 @@ function parseJson(text: string): unknown {
 function findNamedLists(value: unknown, isExcluded: boolean, depth: number): unknown[][] {
   if (!isObject(value) || depth > MAX_SEARCH_DEPTH) return [];
   return Object.entries(value).flatMap(([rawKey, child]) => {
+    // Redlib joins the names of its list with `+`.
+    if (rawKey === 'subscriptions' && typeof child === 'string') return [[child]];
     if (!isObject(child)) return [];
     const key = normaliseFieldName(rawKey);
     const isListKey =
@@ -47,12 +49,14 @@ function findTopLevelList(value: unknown, depth: number): unknown[] {
   return WRAPPER_KEYS.flatMap((key) => findTopLevelList(value[key], depth + 1));
 }
 
-function isOtherKind({ kind, id }: Record<string, unknown>): boolean {
+function isOtherKind({ kind, id, username }: Record<string, unknown>): boolean {
+  // Infinity exports a followed user with the fields of a community, except for `id`.
+  if (username !== undefined && id === undefined) return true;
   return [kind, id].some((value) => typeof value === 'string' && OTHER_KIND_PATTERN.test(value));
 }
 
 function getItemReference(item: unknown): string | undefined {
-  if (typeof item === 'string') return item;
+  if (typeof item === 'string' || typeof item === 'number') return String(item);
   if (!isObject(item) || isOtherKind(item)) return undefined;
   const fields = Object.entries(isObject(item.data) ? item.data : item);
   const valueByField = new Map(fields.map(([key, value]) => [normaliseFieldName(key), value]));

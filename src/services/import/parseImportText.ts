@@ -17,13 +17,25 @@ export interface ImportEntry {
 const JSON_START_PATTERN = /^(?:\{\s*(?:["}]|$)|\[\s*(?:["{[]|\]?$))/;
 /** Excludes a link in angle brackets. */
 const MARKUP_START_PATTERN = /^<(?:[?!]|[a-z][a-z0-9]*[\s>])/i;
+/** Lines around the data: a Markdown code fence, a `// comment` or Excel's `sep=;` hint. */
+const WRAPPER_LINE_PATTERN = /^(?:```\w*|\/\/ .*|sep=.)$/gm;
 /** Reddit lists a followed user as the community `u_<name>`. */
 const USER_PROFILE_PATTERN = /^u_/i;
 const MAX_ENTRY_NAME_LENGTH = 200;
 
+function normaliseText(text: string): string {
+  // Leading whitespace stays, because a tab there is an empty table cell.
+  return text
+    .replace(/^\uFEFF/, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(WRAPPER_LINE_PATTERN, '')
+    .trimEnd();
+}
+
 function extractReferences(text: string): Iterable<string> {
-  if (JSON_START_PATTERN.test(text)) return extractJsonReferences(text);
-  if (MARKUP_START_PATTERN.test(text)) return extractMarkupReferences(text);
+  const trimmedText = text.trimStart();
+  if (JSON_START_PATTERN.test(trimmedText)) return extractJsonReferences(trimmedText);
+  if (MARKUP_START_PATTERN.test(trimmedText)) return extractMarkupReferences(trimmedText);
   return extractTableReferences(text) ?? extractListReferences(text);
 }
 
@@ -40,8 +52,7 @@ export function parseImportText(text: string): ImportEntry[] {
   assertNotBinary(text);
 
   const entryByKey = new Map<string, ImportEntry>();
-  // `trim` also removes a byte-order mark.
-  for (const reference of extractReferences(text.trim())) {
+  for (const reference of extractReferences(normaliseText(text))) {
     for (const name of parseReference(reference.trim())) {
       const key = name.toLowerCase();
       if (name === '' || entryByKey.has(key) || USER_PROFILE_PATTERN.test(name)) continue;

@@ -10,6 +10,11 @@ function splitMultireddit(joinedNames: string): string[] {
   return joinedNames.split(/\+|%2B|%20/i).filter((name) => name !== '');
 }
 
+function splitBareNames(reference: string): string[] {
+  // "notepad++" is an invalid name, not a multireddit of r/notepad.
+  return reference.endsWith('++') ? [] : splitMultireddit(reference);
+}
+
 function parseCommunityPath(path: string): string[] {
   return splitMultireddit(COMMUNITY_PATH_PATTERN.exec(path)?.[1] ?? '');
 }
@@ -37,9 +42,4 @@ export function parseReference(reference: string): string[] {
     ? splitBareNames(reference)
     : parseCommunityLink(reference);
   return names.length > 0 ? names : [reference];
-}
-
-function splitBareNames(reference: string): string[] {
-  // "notepad++" is an invalid name, not a multireddit of r/notepad.
-  return reference.endsWith('++') ? [] : splitMultireddit(reference);
 }
