@@ -211,7 +211,7 @@ strcpy(day, day_names[today]);
 
 A useful message has three parts: what the program was trying to do, what it found and what it expected. Name the file, the setting and the value. Put quotation marks round the value, because one night it will be an empty string or end in a space.
 
-Finally, make each message unique, so that a search of the source leads to exactly one line. None of this takes more than a minute while the code is fresh in your mind, and it is the only documentation that is certain to be read.`,
+Finally, make each message unique, so that a search of the source leads to exactly one line. If there is an obvious next step, such as a command to run, say that too. None of this takes more than a minute while the code is fresh in your mind, and it is the only documentation that is certain to be read.`,
       },
       comments: [
         {
