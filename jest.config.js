@@ -22,6 +22,7 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['src', 'dev', 'test'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['./test/support/restoreNodeTextDecoder.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
   // The first test of a file also transforms the lazily imported modules on a cold cache.
   testTimeout: 180_000,

@@ -38,5 +38,8 @@ export const MAX_STORED_FEED_POST_COUNT = 50;
 /** Characters of JSON. Android's AsyncStorage cannot read a value over 2 MB. */
 export const MAX_STORED_FEED_LENGTH = 500_000;
 export const MAX_THREAD_VISIT_COUNT = 1000;
-/** Responses of each kind that stay in memory after their screen closes. */
+/** Lists, threads and articles that stay in memory after their screen closes. */
 export const MAX_UNUSED_CACHE_ENTRY_COUNT = 10;
+export const UNUSED_CACHE_LIFETIME_SECONDS = 300;
+/** A list stops loading pages at this size. */
+export const MAX_LIST_POST_COUNT = 2000;

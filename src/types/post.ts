@@ -1,74 +1,72 @@
-export interface SizedImage {
-  url: string;
-  width: number;
-  height: number;
-}
+import * as z from 'zod/mini';
 
-/** `url` is the full-size image, the GIF or the video's HLS playlist. */
-export interface MediaItem extends SizedImage {
-  type: 'image' | 'animation' | 'video';
+const sizedImageSchema = z.object({ url: z.string(), width: z.number(), height: z.number() });
+
+/** `url` is the full-size image, the GIF or the video's HLS playlist. An unknown size is 0. */
+const mediaItemSchema = z.extend(sizedImageSchema, {
+  type: z.enum(['image', 'animation', 'video']),
   /** Still images in ascending width. */
-  previews: SizedImage[];
-  caption?: string;
+  previews: z.array(sizedImageSchema),
+  caption: z.optional(z.string()),
   /** A video file without audio, for use when `url` fails. */
-  fallbackUrl?: string;
-  durationSeconds?: number;
-}
-
-export interface PostMedia {
-  type: 'image' | 'gallery' | 'video' | 'none';
-  urls: string[];
-  items: MediaItem[];
-}
+  fallbackUrl: z.optional(z.string()),
+  durationSeconds: z.optional(z.number()),
+});
 
 /** Media embedded in rich text, by media ID. */
-export type InlineMedia = Record<string, MediaItem>;
+const inlineMediaSchema = z.record(z.string(), mediaItemSchema);
 
-export interface Poll {
+const pollSchema = z.object({
   /** `voteCount` is null while the results are hidden. */
-  options: { text: string; voteCount: number | null }[];
-  totalVoteCount: number;
+  options: z.array(z.object({ text: z.string(), voteCount: z.nullable(z.number()) })),
+  totalVoteCount: z.number(),
   /** Epoch milliseconds. */
-  endsAt: number;
-}
-
-export interface CrosspostSource {
-  postId: string;
-  title: string;
-  author: string;
-  community: string;
-}
+  endsAt: z.number(),
+});
 
 /** A crosspost has the link, text, media and poll of its source. */
-export interface Post {
-  id: string;
-  fullname: string;
-  title: string;
-  author: string;
-  community: string;
-  communityIconUrl: string | null;
+export const postSchema = z.object({
+  id: z.string(),
+  fullname: z.string(),
+  title: z.string(),
+  author: z.string(),
+  community: z.string(),
+  communityIconUrl: z.nullable(z.string()),
   /** Absolute URL of the link, or of the post itself when `isSelf` is true. */
-  url: string;
-  domain: string;
+  url: z.string(),
+  domain: z.string(),
   /** Markdown source. */
-  selfText: string;
-  selfTextHtml: string;
-  inlineMedia?: InlineMedia;
-  score: number;
-  numComments: number;
+  selfText: z.string(),
+  selfTextHtml: z.string(),
+  inlineMedia: z.optional(inlineMediaSchema),
+  score: z.number(),
+  numComments: z.number(),
   /** Epoch seconds. */
-  createdUtc: number;
+  createdUtc: z.number(),
   /** Path on the forum's origin. */
-  permalink: string;
-  isSelf: boolean;
-  nsfw: boolean;
-  spoiler: boolean;
-  isPinned: boolean;
-  isRemoved: boolean;
-  flair: string | null;
+  permalink: z.string(),
+  isSelf: z.boolean(),
+  nsfw: z.boolean(),
+  spoiler: z.boolean(),
+  isPinned: z.boolean(),
+  isRemoved: z.boolean(),
+  flair: z.nullable(z.string()),
   /** Still images of the link or first media item, in ascending width. */
-  previews: SizedImage[];
-  media: PostMedia;
-  poll: Poll | null;
-  crosspostSource: CrosspostSource | null;
-}
+  previews: z.array(sizedImageSchema),
+  media: z.object({
+    type: z.enum(['image', 'gallery', 'video', 'none']),
+    urls: z.array(z.string()),
+    items: z.array(mediaItemSchema),
+  }),
+  poll: z.nullable(pollSchema),
+  crosspostSource: z.nullable(
+    z.object({ postId: z.string(), title: z.string(), author: z.string(), community: z.string() }),
+  ),
+});
+
+export type SizedImage = z.infer<typeof sizedImageSchema>;
+export type MediaItem = z.infer<typeof mediaItemSchema>;
+export type InlineMedia = z.infer<typeof inlineMediaSchema>;
+export type Poll = z.infer<typeof pollSchema>;
+export type Post = z.infer<typeof postSchema>;
+export type PostMedia = Post['media'];

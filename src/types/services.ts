@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType, Ref } from 'react';
+import type { View } from 'react-native';
 import type { CommentImageRenderer } from './commentImage';
 import type { ThemeMode } from './settings';
 import type { SourceRating } from './sourceRating';
@@ -62,6 +63,10 @@ export interface Haptics {
   triggerImpact: () => void;
 }
 
+export interface ScreenReader {
+  moveFocus: (view: View) => void;
+}
+
 export interface SystemLinks {
   /** Opens `url` in the system's browser. */
   openUrl: (url: string) => Promise<void>;
@@ -119,6 +124,7 @@ export interface AppServices {
   photoLibrary: PhotoLibrary;
   clipboard: Clipboard;
   haptics: Haptics;
+  screenReader: ScreenReader;
   systemLinks: SystemLinks;
   systemAppearance: SystemAppearance;
   commentImageRenderer: CommentImageRenderer;

@@ -37,6 +37,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type AccentName = Settings['accent'];
 export type ThemeMode = Settings['theme'];
 export type PostView = (typeof POST_VIEWS)[number];
+export type ListView = PostView | 'saved';
 export type TapAction = (typeof TAP_ACTIONS)[number];
 export type FeedSort = Settings['feedSort'];
 export type TopRange = Settings['topRange'];

@@ -11,3 +11,10 @@ export function interleaveLists<Item>(lists: readonly Item[][]): Item[] {
     lists.flatMap((list) => list.slice(index, index + 1)),
   ).flat();
 }
+
+/** The result of `condition && item`. */
+export type Optional<Item> = Item | false | null | undefined;
+
+export function omitAbsent<Item>(items: Optional<Item>[]): Item[] {
+  return items.filter((item): item is Item => Boolean(item));
+}

@@ -1,4 +1,3 @@
-import './restoreNodeTextDecoder';
 import { decodeHtmlBytes } from './decodeHtmlBytes';
 
 const SHIFT_JIS_BYTES = [0x93, 0xfa, 0x96, 0x7b];

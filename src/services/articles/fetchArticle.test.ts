@@ -1,4 +1,3 @@
-import './restoreNodeTextDecoder';
 import {
   createFakeHttpAdapter,
   type FakeRequest,

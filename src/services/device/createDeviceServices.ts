@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import axios from 'axios';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import type { AppServices } from '../../types/services';
 import { BUNDLED_RATINGS } from '../ratings/bundledRatings';
@@ -35,6 +35,7 @@ export function createDeviceServices(): AppServices {
     photoLibrary,
     clipboard: { setText: (text) => Clipboard.setString(text) },
     haptics: { triggerImpact: () => HapticFeedback.trigger('impactMedium') },
+    screenReader: { moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus') },
     systemLinks,
     systemAppearance: createSystemAppearance(),
     commentImageRenderer,

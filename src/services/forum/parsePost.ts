@@ -33,7 +33,7 @@ const postFieldsSchema = z.extend(postMediaSchema, {
   crosspost_parent_list: z.nullish(z.array(z.unknown())),
 });
 
-const postSchema = z.object({ kind: z.literal('t3'), data: postFieldsSchema });
+const postChildSchema = z.object({ kind: z.literal('t3'), data: postFieldsSchema });
 
 const REMOVED_TEXTS = ['[removed]', '[deleted]'];
 const EMOJI_CODE_PATTERN = /:[a-z_][\w-]*:/gi;
@@ -48,7 +48,7 @@ function parsePoll(poll: z.infer<typeof pollSchema>): Poll {
 
 /** Returns null unless `value` is a valid post. */
 export function parsePost(value: unknown): Post | null {
-  const fields = postSchema.safeParse(value).data?.data;
+  const fields = postChildSchema.safeParse(value).data?.data;
   if (!fields) return null;
 
   const sourceValue = fields.crosspost_parent_list?.[0];

@@ -1,10 +1,17 @@
 import * as z from 'zod/mini';
 import type { InlineMedia, MediaItem, Post, PostMedia, SizedImage } from '../../types/post';
+import { getImageType } from './getImageType';
 import { isForumMediaUrl } from './isForumMediaUrl';
 import { ignoreInvalid } from './listingSchema';
 import { mediaMetadataSchema, parseMediaMetadata } from './parseMediaMetadata';
 
 const imageSchema = z.object({ url: z.string(), width: z.number(), height: z.number() });
+
+const previewImageSchema = z.object({
+  source: imageSchema,
+  resolutions: z.array(imageSchema),
+  variants: z.optional(z.object({ gif: z.optional(z.unknown()) })),
+});
 
 const videoSchema = z.object({
   hls_url: z.optional(z.string()),
@@ -25,9 +32,7 @@ export const postMediaSchema = z.object({
   thumbnail_height: z.nullish(z.number()),
   preview: ignoreInvalid(
     z.object({
-      images: z.optional(
-        z.array(z.object({ source: imageSchema, resolutions: z.array(imageSchema) })),
-      ),
+      images: z.optional(z.array(previewImageSchema)),
       reddit_video_preview: ignoreInvalid(videoSchema),
     }),
   ),
@@ -39,7 +44,6 @@ export const postMediaSchema = z.object({
 type MediaFields = z.infer<typeof postMediaSchema>;
 
 const DEFAULT_THUMBNAIL_SIZE = 140;
-const IMAGE_EXTENSIONS = ['.jpg', '.jpeg', '.png', '.webp', '.gif'];
 
 function getPreviews(fields: MediaFields): SizedImage[] {
   const image = fields.preview?.images?.[0];
@@ -68,18 +72,15 @@ function getVideoItem(fields: MediaFields, previews: SizedImage[]): MediaItem | 
 
 function getImageItem(fields: MediaFields, previews: SizedImage[]): MediaItem | null {
   const url = fields.url ?? '';
-  const path = url.split('?', 1)[0]?.toLowerCase() ?? '';
-  const hasImageExtension = IMAGE_EXTENSIONS.some((extension) => path.endsWith(extension));
-  if (!path.startsWith('http') || !(hasImageExtension || fields.post_hint === 'image')) return null;
+  const previewImage = fields.preview?.images?.[0];
+  const previewType = previewImage?.variants?.gif ? 'animation' : 'image';
+  const type = getImageType(url) ?? (fields.post_hint === 'image' ? previewType : null);
+  if (!type || !url.startsWith('http')) return null;
 
-  const { width = 0, height = 0 } = fields.preview?.images?.[0]?.source ?? {};
+  const { width = 0, height = 0 } = previewImage?.source ?? {};
   const image = { url, width, height };
   const isOwnPreview = !fields.preview && isForumMediaUrl(url);
-  return {
-    ...image,
-    type: path.endsWith('.gif') ? 'animation' : 'image',
-    previews: isOwnPreview ? [image] : previews,
-  };
+  return { ...image, type, previews: isOwnPreview ? [image] : previews };
 }
 
 function getItems(

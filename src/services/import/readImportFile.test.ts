@@ -1,4 +1,3 @@
-import '../articles/restoreNodeTextDecoder';
 import { MAX_IMPORT_BYTES } from '../../constants/limits';
 import type { PickedFile } from '../../types/services';
 import { readImportFile } from './readImportFile';

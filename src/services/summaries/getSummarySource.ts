@@ -5,13 +5,14 @@ import { isArticleUrl } from '../articles/isArticleUrl';
 export type SummarySource =
   { kind: 'post'; postId: string; html: string } | { kind: 'article'; url: string };
 
+export function isArticlePost(post: Post): boolean {
+  return !post.isSelf && post.media.type === 'none' && isArticleUrl(post.url);
+}
+
 /** Returns null when `post` has nothing to summarise. Long self-text precedes a link. */
 export function getSummarySource(post: Post): SummarySource | null {
   if (post.selfText.length > LONG_POST_LENGTH) {
     return { kind: 'post', postId: post.id, html: post.selfTextHtml };
   }
-  if (!post.isSelf && post.media.type === 'none' && isArticleUrl(post.url)) {
-    return { kind: 'article', url: post.url };
-  }
-  return null;
+  return isArticlePost(post) ? { kind: 'article', url: post.url } : null;
 }

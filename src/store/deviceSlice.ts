@@ -1,0 +1,28 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod/mini';
+
+/** Stored values that never leave the device. */
+export const deviceStateSchema = z.object({
+  redditClientId: z.nullable(z.string()),
+  lastSyncedAt: z.nullable(z.number()),
+  /** False until this device has merged an envelope of the current cloud account. */
+  hasMergedRemoteEnvelope: z.boolean(),
+});
+
+export type DeviceState = z.infer<typeof deviceStateSchema>;
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: (): DeviceState => ({
+    redditClientId: null,
+    lastSyncedAt: null,
+    hasMergedRemoteEnvelope: false,
+  }),
+  reducers: {
+    updateDeviceState(state, { payload }: PayloadAction<Partial<DeviceState>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { updateDeviceState } = deviceSlice.actions;
