@@ -13,13 +13,24 @@ export const accentColors: Record<AccentName, Record<ColorScheme, string>> = {
   graphite: { light: '#3E4A55', dark: '#B4BFC9' },
 };
 
+/** Colours over images and in the media viewer, equal in both themes. */
+export const mediaColors = {
+  mediaBackground: '#000000',
+  mediaScrim: '#000000A6',
+  onMedia: '#FFFFFF',
+  onMediaSecondary: '#D5DBE0',
+  mediaTrack: '#FFFFFF59',
+};
+
 const lightColors = {
+  ...mediaColors,
   background: '#FFFFFF',
   surface: '#F3F5F7',
   card: '#FFFFFF',
   text: '#0F1419',
   secondaryText: '#536471',
   separator: '#E5E7EB',
+  outline: '#CFD6DC',
   onAccent: '#FFFFFF',
   success: accentColors.green.light,
   warning: '#8A5A00',
@@ -33,12 +44,14 @@ const lightColors = {
 export const baseColors: Record<ColorScheme, typeof lightColors> = {
   light: lightColors,
   dark: {
+    ...mediaColors,
     background: '#000000',
     surface: '#16181C',
     card: '#16181C',
     text: '#F2F4F5',
     secondaryText: '#8B98A5',
     separator: '#2F3336',
+    outline: '#46505A',
     onAccent: '#000000',
     success: accentColors.green.dark,
     warning: '#F2B83B',
@@ -50,17 +63,14 @@ export const baseColors: Record<ColorScheme, typeof lightColors> = {
   },
 };
 
-/** Colours over images and in the media viewer, equal in both themes. */
-export const mediaColors = {
-  background: '#000000',
-  scrim: '#000000B3',
-  transparent: '#00000000',
-  text: '#FFFFFF',
-  secondaryText: '#D5DBE0',
-  track: '#FFFFFF59',
-};
-
 /** Returns `color` (`#RRGGBB`) at an opacity on which `color` keeps a contrast of 4.5:1. */
 export function getTintColor(color: string, scheme: ColorScheme): string {
   return `${color}${scheme === 'dark' ? '29' : '12'}`;
+}
+
+const CYCLIC_ACCENT_NAMES = ['blue', 'green', 'orange', 'purple', 'teal', 'pink'] as const;
+
+/** Returns a colour for an avatar or comment rail. Consecutive indexes get distinct hues. */
+export function getCyclicColor(index: number, scheme: ColorScheme): string {
+  return accentColors[CYCLIC_ACCENT_NAMES[index % CYCLIC_ACCENT_NAMES.length] ?? 'blue'][scheme];
 }

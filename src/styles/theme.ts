@@ -3,7 +3,12 @@ import type { AccentName, TextSize } from '../types/settings';
 import { accentColors, baseColors, getTintColor, type ColorScheme } from './palette';
 import { FONT_FAMILY, textVariants, type TextVariant } from './tokens';
 
-type ThemeColors = (typeof baseColors)[ColorScheme] & { accent: string; accentTint: string };
+type ThemeColors = (typeof baseColors)[ColorScheme] & {
+  accent: string;
+  accentTint: string;
+  /** The accent on a surface of the text colour, such as a toast. */
+  inverseAccent: string;
+};
 type ScaledTextStyle = TextStyle & { fontSize: number; lineHeight: number };
 
 export type ColorName = keyof ThemeColors;
@@ -43,7 +48,12 @@ export function createTheme(
   const accent = accentColors[accentName][scheme];
   return {
     scheme,
-    colors: { ...baseColors[scheme], accent, accentTint: getTintColor(accent, scheme) },
+    colors: {
+      ...baseColors[scheme],
+      accent,
+      accentTint: getTintColor(accent, scheme),
+      inverseAccent: accentColors[accentName][scheme === 'dark' ? 'light' : 'dark'],
+    },
     text: scaleTextVariants(TEXT_SCALES[textSize]),
   };
 }

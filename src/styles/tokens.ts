@@ -10,6 +10,7 @@ export const ANIMATION_DURATION_MS = 200;
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const textVariants = {
+  articleTitle: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.4 },
   screenTitle: { fontSize: 20, lineHeight: 24, fontWeight: '800', letterSpacing: -0.2 },
   detailTitle: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
@@ -17,8 +18,10 @@ export const textVariants = {
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   name: { fontSize: 15, lineHeight: 21, fontWeight: '700' },
   control: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  smallControl: { fontSize: 14, lineHeight: 18, fontWeight: '600' },
   longText: { fontSize: 17, lineHeight: 26, fontWeight: '400' },
   metadata: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
+  metadataName: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
   label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const;
 

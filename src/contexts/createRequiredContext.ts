@@ -1,0 +1,15 @@
+import { createContext, useContext, type Context } from 'react';
+
+/** Creates a context and a hook that throws outside the context's provider. */
+export function createRequiredContext<Value>(
+  contextName: string,
+): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useRequiredContext(): Value {
+    const value = useContext(context);
+    if (value === null) throw new Error(`${contextName} has no provider above this component`);
+    return value;
+  }
+  return [context, useRequiredContext];
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { COMMUNITY_NAME_PATTERN } from '../constants/forum';
+import { useShowToast } from '../contexts/ToastContext';
+import { parseRedditUrl } from '../services/forum/parseRedditUrl';
+import { useLazyGetCommunityQuery } from '../store/forumApi';
+import { getErrorKind } from '../store/queryError';
+import { useFollowActions } from './useFollowActions';
+import { useOpenLink } from './useOpenLink';
+
+interface AddCommunityForm {
+  input: string;
+  /** The input without an `r/` prefix, or an empty string when it is a link. */
+  name: string;
+  isLink: boolean;
+  isChecking: boolean;
+  errorMessage: string | null;
+  changeInput: (input: string) => void;
+  submitInput: () => void;
+}
+
+/** Follows a typed name, or opens a pasted Reddit link. */
+export function useAddCommunityForm(): AddCommunityForm {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const showToast = useShowToast();
+  const { followCommunity } = useFollowActions();
+  const [fetchCommunity, { isFetching }] = useLazyGetCommunityQuery();
+  const [input, setInput] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  const name = input.trim().replace(/^\/?r\/([^/]*)\/?$/i, '$1');
+  const isLink = parseRedditUrl(name) !== null;
+
+  async function addCommunity(): Promise<void> {
+    if (!COMMUNITY_NAME_PATTERN.test(name)) return setErrorMessage(t('addCommunity.invalidName'));
+
+    // Only a definite refusal rejects the name, so that the list stays editable offline.
+    const { data, error } = await fetchCommunity(name.toLowerCase(), true);
+    if (getErrorKind(error) === 'unavailable')
+      return setErrorMessage(t('errors.unavailable.title'));
+
+    const displayName = data?.displayName ?? name;
+    if (!followCommunity(displayName)) return;
+    showToast(t('addCommunity.followed', { name: displayName }));
+    setInput((currentInput) => (currentInput === input ? '' : currentInput));
+  }
+
+  return {
+    input,
+    name: isLink ? '' : name,
+    isLink,
+    isChecking: isFetching,
+    errorMessage,
+    changeInput(nextInput) {
+      setInput(nextInput);
+      setErrorMessage(null);
+    },
+    submitInput: () => (isLink ? openLink(name) : void addCommunity()),
+  };
+}

@@ -1,0 +1,28 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { StackRoutes, TabRoutes } from '../navigation/routes';
+
+type RouteArguments = {
+  [Name in keyof StackRoutes]: undefined extends StackRoutes[Name]
+    ? [name: Name]
+    : [name: Name, params: StackRoutes[Name]];
+}[keyof StackRoutes];
+
+interface AppNavigation {
+  pushScreen: (...route: RouteArguments) => void;
+  openTab: (tab: keyof TabRoutes) => void;
+  goBack: () => void;
+}
+
+/** Dispatches stack actions, so that it also works in sheets, which are outside every screen. */
+export function useAppNavigation(): AppNavigation {
+  const navigation = useNavigation();
+  return useMemo(
+    () => ({
+      pushScreen: (...[name, params]) => navigation.dispatch(StackActions.push(name, params)),
+      openTab: (screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen })),
+      goBack: () => navigation.goBack(),
+    }),
+    [navigation],
+  );
+}

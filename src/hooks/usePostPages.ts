@@ -1,0 +1,42 @@
+import type { PostPage, PostQuery } from '../services/feed/fetchPostPage';
+import type { ForumErrorKind } from '../services/forum/ForumError';
+import { useGetPostsInfiniteQuery } from '../store/forumApi';
+import { getErrorKind } from '../store/queryError';
+import { useCacheRetention } from './useCacheRetention';
+import { useRefresh, type RefreshState } from './useRefresh';
+import { useRetryOnReconnect } from './useRetryOnReconnect';
+
+export interface PostPages extends RefreshState {
+  /** Undefined until the first page has loaded. */
+  pages: PostPage[] | undefined;
+  errorKind: ForumErrorKind | undefined;
+  /** True when `errorKind` belongs to a page after the first. */
+  isNextPageError: boolean;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  loadNextPage: () => void;
+  retryRequest: () => void;
+}
+
+export function usePostPages(query: PostQuery): PostPages {
+  const result = useGetPostsInfiniteQuery(query);
+  const { currentData, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
+    result;
+  const retryRequest = (): void => void (isFetchNextPageError ? fetchNextPage() : refetch());
+
+  useCacheRetention(query);
+  useRetryOnReconnect(result.isError, retryRequest);
+
+  return {
+    ...useRefresh(refetch),
+    pages: currentData?.pages,
+    errorKind: isFetching ? undefined : getErrorKind(result.error),
+    isNextPageError: isFetchNextPageError,
+    isFetching,
+    hasNextPage,
+    retryRequest,
+    loadNextPage() {
+      if (hasNextPage && !isFetching) void fetchNextPage();
+    },
+  };
+}
