@@ -61,7 +61,7 @@ const MISSING_HERMES_APIS = [
 ].map((api) => ({ ...api, message: 'This API is absent on Hermes in React Native.' }));
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'build', 'coverage', '**/.expo']),
+  globalIgnores(['android', 'ios', 'build', 'coverage', '**/.expo', 'dev/public']),
   js.configs.recommended,
   typescript.configs.strict,
   {

@@ -1,0 +1,114 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { SummaryError } from '../src/services/summaries/SummaryError';
+import type { AppServices } from '../src/types/services';
+import type { RequestHandler } from './fakes/createFakeHttpAdapter';
+import { createFakeSummariser } from './fakes/createFakeSummariser';
+import { createFakeCloud, createFakeSyncStore } from './fakes/createFakeSyncStore';
+import type { InitialData } from './fakes/createStoredValues';
+import { waitForMs } from './fakes/waitForMs';
+
+interface Scenario {
+  /** Defaults to `POPULATED_DATA`. */
+  data?: InitialData;
+  services?: Partial<AppServices>;
+  wrapForum?: (forum: RequestHandler) => RequestHandler;
+  isOffline?: boolean;
+}
+
+const SLOW_RESPONSE_MS = 4000;
+
+export const POPULATED_DATA: InitialData = {
+  followedNames: [
+    'science',
+    'books',
+    'aww',
+    'news',
+    'space',
+    'AskHistorians',
+    'hiking',
+    'Cooking',
+    'programming',
+    'gardening',
+  ],
+};
+
+const RETURNING_READER_DATA: InitialData = {
+  ...POPULATED_DATA,
+  added: {
+    mutes: [
+      { id: 'keyword:spoiler', kind: 'keyword', value: 'spoiler' },
+      { id: 'keyword:season finale', kind: 'keyword', value: 'season finale' },
+    ],
+    savedPosts: [{ id: 'bok001' }, { id: 'gone01' }, { id: 'hik001' }],
+    groups: [
+      { id: 'outdoors', name: 'Outdoors' },
+      { id: 'later', name: 'Weekend' },
+    ],
+    groupMembers: ['hiking', 'gardening', 'space'].map((communityName) => ({
+      groupId: 'outdoors',
+      communityName,
+    })),
+  },
+  history: {
+    visitedPosts: [{ id: 'sci001', visitedAt: Date.now() }],
+    threadVisits: [
+      { id: 'sci001', visitedAt: Date.now() - 2.5 * millisecondsInHour, commentCount: 34 },
+    ],
+  },
+};
+
+function createFailingSummariser(kind: 'failed' | 'refused'): AppServices['summariser'] {
+  const error = new SummaryError(kind, `The scenario rejects every summary as ${kind}`);
+  return { ...createFakeSummariser(), summarise: () => Promise.reject(error) };
+}
+
+const rejectCall = (): Promise<never> =>
+  Promise.reject(new Error('The scenario rejects this call'));
+
+/** Selected by the URL parameter `scenario`. Each starts afresh on every load. */
+export const SCENARIOS: Record<string, Scenario> = {
+  fresh: { data: {} },
+  populated: {},
+  returning: { data: RETURNING_READER_DATA },
+  slow: {
+    services: { summariser: createFakeSummariser('available', SLOW_RESPONSE_MS) },
+    wrapForum: (forum) => (request) => waitForMs(SLOW_RESPONSE_MS).then(() => forum(request)),
+  },
+  offline: { isOffline: true },
+  'rate-limited': {
+    wrapForum: () => () => ({ status: 429, body: { error: 429 }, headers: { 'retry-after': '2' } }),
+  },
+  'server-error': { wrapForum: () => () => ({ status: 500, body: { error: 500 } }) },
+  // Any well-formed client ID gets access.
+  'access-refused': {
+    wrapForum: (forum) => (request) =>
+      request.url.pathname.endsWith('.json')
+        ? { status: 403, body: '<html>Blocked</html>' }
+        : forum(request),
+  },
+  'no-model': { services: { summariser: createFakeSummariser('unavailable') } },
+  'model-download': { services: { summariser: createFakeSummariser('downloadable') } },
+  'model-refusal': { services: { summariser: createFailingSummariser('refused') } },
+  'sync-off': {
+    services: {
+      syncStore: { ...createFakeSyncStore(), isAvailable: () => Promise.resolve(false) },
+    },
+  },
+  'android-backup': { services: { syncStore: { ...createFakeSyncStore(), mode: 'backup' } } },
+  'device-errors': {
+    services: {
+      summariser: createFailingSummariser('failed'),
+      syncStore: createFakeSyncStore(createFakeCloud('{"version":')),
+      photoLibrary: { saveImage: () => Promise.resolve('denied') },
+      commentImageRenderer: { renderPng: rejectCall },
+      filePicker: { pickFile: rejectCall },
+    },
+  },
+  crash: {
+    services: {
+      WebView: () => {
+        throw new Error('The crash scenario throws when a web view renders');
+      },
+    },
+  },
+};
