@@ -19,7 +19,14 @@ export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation();
   return useMemo(
     () => ({
-      pushScreen: (...[name, params]) => navigation.dispatch(StackActions.push(name, params)),
+      pushScreen: (...[name, params]) =>
+        navigation.dispatch(({ routes }) => {
+          // iOS would present a screen above the viewer as a modal, which covers sheets and toasts.
+          const isViewerOpen = routes.at(-1)?.name === 'MediaViewer';
+          return isViewerOpen
+            ? StackActions.replace(name, params)
+            : StackActions.push(name, params);
+        }),
       openTab: (screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen })),
       goBack: () => navigation.goBack(),
     }),

@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { Suspense, useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { BrowserToolbar } from '../components/browser/BrowserToolbar';
 import { AppText } from '../components/ui/AppText';
 import { HeaderBar } from '../components/ui/HeaderBar';
 import { Icon } from '../components/ui/Icon';
 import { IconButton } from '../components/ui/IconButton';
+import { ProgressBar } from '../components/ui/ProgressBar';
 import { Screen } from '../components/ui/Screen';
 import { StatusMessage } from '../components/ui/StatusMessage';
 import { useServices } from '../contexts/ServicesContext';
@@ -87,7 +87,7 @@ export function BrowserScreen({ route, navigation }: ScreenProps<'Browser'>): Re
               onError={() => setSourceUrl(null)}
             />
             <View style={styles.progress}>
-              {progress < 1 && <ProgressBar progress={progress} />}
+              {progress < 1 && <ProgressBar fraction={progress} />}
             </View>
           </Suspense>
         )}
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginRight: MIN_TOUCH_SIZE,
   },
-  progress: { position: 'absolute', top: 0, left: 0, right: 0, height: 2, overflow: 'hidden' },
+  progress: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

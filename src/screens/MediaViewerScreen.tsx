@@ -31,7 +31,7 @@ function configurePagingGesture(gesture: CarouselPanGesture): void {
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactNode {
   const { items, post } = route.params;
-  const { goBack } = useAppNavigation();
+  const { goBack, pushScreen } = useAppNavigation();
   const isFocused = useIsFocused();
   const { width, height } = useSafeAreaFrame();
   const carouselRef = useRef<CarouselRef>(null);
@@ -54,7 +54,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   function openPost(initialPost: Post): void {
     const isAbovePost = navigation.getState().routes.at(-2)?.name === 'Post';
     if (isAbovePost) goBack();
-    else navigation.replace('Post', { postId: initialPost.id, initialPost });
+    else pushScreen('Post', { postId: initialPost.id, initialPost });
   }
 
   const overlay = isOverlayVisible && currentItem && (

@@ -2,7 +2,6 @@ import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import { fetchArticle } from '../services/articles/fetchArticle';
 import { createForumClient } from '../services/forum/createForumClient';
 import { createSummaryService } from '../services/summaries/createSummaryService';
-import type { AppServices } from '../types/services';
 import { deviceSlice, deviceStateSchema } from './deviceSlice';
 import { forumApi } from './forumApi';
 import { historySlice, historyStateSchema } from './historySlice';
@@ -10,11 +9,11 @@ import { persistSlice } from './persistSlice';
 import { sessionSlice, updateSession, type StorageProblem } from './sessionSlice';
 import { storedFeedSlice, storedFeedStateSchema } from './storedFeedSlice';
 import { syncedSlice, syncedStateSchema } from './syncedSlice';
-import type { StoreDependencies, StoreHandle } from './types';
+import type { StoreDependencies, StoreHandle, StoreServices } from './types';
 
 export type AppStore = StoreHandle & Omit<Store, keyof StoreHandle>;
 
-function createDependencies(services: AppServices, getStore: () => AppStore): StoreDependencies {
+function createDependencies(services: StoreServices, getStore: () => AppStore): StoreDependencies {
   const { httpAdapter, configuration, summariser } = services;
   const connection = { httpAdapter, userAgent: configuration.userAgent };
   const fetchArticleByUrl: StoreDependencies['fetchArticle'] = (url, signal) =>
@@ -33,7 +32,7 @@ function createDependencies(services: AppServices, getStore: () => AppStore): St
   };
 }
 
-export function createAppStore(services: AppServices): AppStore {
+export function createAppStore(services: StoreServices): AppStore {
   const persistence = {
     storage: services.storage,
     onProblem: (storageProblem: StorageProblem): void => {

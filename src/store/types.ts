@@ -19,7 +19,12 @@ export interface RootState {
   forumApi: ReturnType<typeof forumApi.reducer>;
 }
 
-export interface StoreDependencies extends AppServices {
+export type StoreServices = Pick<
+  AppServices,
+  'configuration' | 'httpAdapter' | 'storage' | 'summariser'
+>;
+
+export interface StoreDependencies extends StoreServices {
   forumClient: ForumClient;
   summaryService: SummaryService;
   fetchArticle: (url: string, signal?: AbortSignal) => Promise<Article>;

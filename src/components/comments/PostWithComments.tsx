@@ -30,6 +30,7 @@ import { ThreadStatus } from './ThreadStatus';
 import { useRenderThreadRow } from './useRenderThreadRow';
 
 const NEXT_BUTTON_SIZE = 48;
+const MIN_NEXT_BUTTON_ROW_COUNT = 6;
 
 const getRowKey = (row: ThreadRow): string => row.key;
 const getRowType = (row: ThreadRow): string => row.type;
@@ -119,7 +120,7 @@ export function PostWithComments(route: StackRoutes['Post']): ReactNode {
           </>
         }
       />
-      {thread && thread.comments.length > 1 && search.input === null && (
+      {threadRows.rows.length >= MIN_NEXT_BUTTON_ROW_COUNT && search.input === null && (
         <IconButton
           icon="chevron-double-down"
           color="onAccent"

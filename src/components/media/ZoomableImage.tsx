@@ -10,7 +10,6 @@ import {
 } from 'react-native-zoom-toolkit';
 import type { MediaItem, SizedImage } from '../../types/post';
 import { getAspectRatio, isTallImage, selectPreview } from '../../utils/images';
-import { getAccessibilityActionProps } from '../ui/getAccessibilityActionProps';
 
 export interface ZoomableImageProps {
   item: MediaItem;
@@ -89,9 +88,10 @@ export function ZoomableImage({
         accessible
         role="img"
         aria-label={item.caption ?? t('media.type.image')}
-        {...getAccessibilityActionProps([
-          { label: t(isZoomed ? 'media.zoomOut' : 'media.zoomIn'), onPress: toggleZoom },
-        ])}
+        accessibilityActions={[
+          { name: 'zoom', label: t(isZoomed ? 'media.zoomOut' : 'media.zoomIn') },
+        ]}
+        onAccessibilityAction={toggleZoom}
         onLayout={scrollToTop}
       >
         <Image

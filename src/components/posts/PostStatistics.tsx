@@ -75,5 +75,11 @@ export function PostStatistics({
 }
 
 const styles = StyleSheet.create({
-  statistics: { ...commonStyles.wrappingRow, columnGap: 14, rowGap: spacing.xs, minHeight: 22 },
+  statistics: {
+    ...commonStyles.wrappingRow,
+    alignContent: 'center',
+    columnGap: 14,
+    rowGap: spacing.xs,
+    minHeight: 22,
+  },
 });

@@ -6,6 +6,17 @@ import { MONOSPACE_FONT_FAMILY } from '../../styles/commonStyles';
 import type { TextSpan } from '../../types/richText';
 import { useRichTextContext } from './RichTextContext';
 
+const BASELINE_CHARACTERS = '0123456789+-';
+const SUPERSCRIPT_CHARACTERS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻';
+
+/** React Native cannot raise nested text, and an exponent on the baseline changes the number. */
+function convertToExponent(text: string): string | null {
+  if (!/^[+-]?\d+[.,]?$/.test(text)) return null;
+  return text.replace(/[\d+-]/g, (character) =>
+    SUPERSCRIPT_CHARACTERS.charAt(BASELINE_CHARACTERS.indexOf(character)),
+  );
+}
+
 function FormattedSpan({ span }: { span: TextSpan }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -26,6 +37,7 @@ function FormattedSpan({ span }: { span: TextSpan }): ReactNode {
     );
   }
 
+  const exponent = span.isSuperscript ? convertToExponent(text) : null;
   return (
     <Text
       role={href ? 'link' : undefined}
@@ -35,13 +47,13 @@ function FormattedSpan({ span }: { span: TextSpan }): ReactNode {
         span.isItalic && styles.italic,
         span.isStrikethrough && styles.strikethrough,
         span.isCode && styles.code,
-        span.isSuperscript && styles.superscript,
+        span.isSuperscript && !exponent && styles.superscript,
         spoilerId !== undefined && styles.revealed,
         href !== undefined && styles.link,
         span.highlight && styles[span.highlight],
       ]}
     >
-      {text}
+      {exponent ?? text}
     </Text>
   );
 }
@@ -62,7 +74,7 @@ const useStyles = createStyleHook(({ colors, text }) => ({
     fontSize: text.smallControl.fontSize,
     backgroundColor: colors.surface,
   },
-  superscript: { fontSize: text.label.fontSize, verticalAlign: 'top' },
+  superscript: { fontSize: text.label.fontSize },
   link: { color: colors.accent },
   concealed: { color: colors.outline, backgroundColor: colors.outline },
   revealed: { backgroundColor: colors.surface },

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import type { SummaryState } from '../../hooks/useSummary';
 import { commonStyles } from '../../styles/commonStyles';
-import { radius, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { ProgressBar } from '../ui/ProgressBar';
 import { StatusMessage } from '../ui/StatusMessage';
 
 const STATUS_ICONS = {
@@ -63,9 +63,7 @@ export function SummaryContent({ state }: { state: SummaryState }): ReactNode {
     case 'downloading':
       return (
         <View style={styles.progress}>
-          <View style={styles.progressBar}>
-            <ProgressBar progress={state.fraction} />
-          </View>
+          <ProgressBar fraction={state.fraction} />
           <AppText color="secondaryText" style={commonStyles.centredText}>
             {t('summary.downloading', { percentage: Math.round(state.fraction * 100) })}
           </AppText>
@@ -86,5 +84,4 @@ export function SummaryContent({ state }: { state: SummaryState }): ReactNode {
 const styles = StyleSheet.create({
   bullet: { flexDirection: 'row', gap: 10 },
   progress: { justifyContent: 'center', gap: spacing.lg, minHeight: 180, padding: spacing.section },
-  progressBar: { height: 4, borderRadius: radius.pill, overflow: 'hidden' },
 });

@@ -28,7 +28,8 @@ async function requestPage(
 ): Promise<AxiosResponse<ArrayBuffer>> {
   try {
     return await sendRequest<ArrayBuffer>(client.httpAdapter, {
-      url,
+      // iOS blocks cleartext requests outside a web view.
+      url: url.replace(/^http:/i, 'https:'),
       signal,
       headers: { Accept: 'text/html, application/xhtml+xml', 'User-Agent': client.userAgent },
       // XHR's own text decoding ignores <meta charset>.

@@ -23,7 +23,7 @@ export function hasSpoiler(comment: Comment): boolean {
 
 /** Returns the readable text of `comment` without any URL. */
 export function getCardText(
-  comment: Comment,
+  comment: Pick<Comment, 'bodyHtml' | 'inlineMedia'>,
   { maxLength, revealSpoilers, hideUsernames, placeholders }: CardTextOptions,
 ): string {
   const blocks = parseRichText(comment.bodyHtml, comment.inlineMedia);

@@ -2,9 +2,11 @@ import * as z from 'zod/mini';
 import { ForumError } from './ForumError';
 
 /** Children are validated one by one, so that a malformed child does not invalidate its listing. */
-export const listingSchema = z.object({
-  data: z.object({ after: z.nullish(z.string()), children: z.array(z.unknown()) }),
-});
+export const listingSchema = z.compile(
+  z.object({
+    data: z.object({ after: z.nullish(z.string()), children: z.array(z.unknown()) }),
+  }),
+);
 
 /** Throws a `ForumError` when `body` does not match `schema`. */
 export function parseBody<Output>(schema: z.ZodMiniType<Output>, body: unknown): Output {

@@ -8,7 +8,7 @@ const imageEntrySchema = z.object({
   p: z.optional(z.array(z.object({ ...sizeShape, u: z.string() }))),
 });
 const videoEntrySchema = z.object({ ...sizeShape, hlsUrl: z.string() });
-const entrySchema = z.union([imageEntrySchema, videoEntrySchema]);
+const entrySchema = z.compile(z.union([imageEntrySchema, videoEntrySchema]));
 
 export const mediaMetadataSchema = z.record(z.string(), z.unknown());
 

@@ -33,7 +33,7 @@ const postFieldsSchema = z.extend(postMediaSchema, {
   crosspost_parent_list: z.nullish(z.array(z.unknown())),
 });
 
-const postChildSchema = z.object({ kind: z.literal('t3'), data: postFieldsSchema });
+const postChildSchema = z.compile(z.object({ kind: z.literal('t3'), data: postFieldsSchema }));
 
 const REMOVED_TEXTS = ['[removed]', '[deleted]'];
 const EMOJI_CODE_PATTERN = /:[a-z_][\w-]*:/gi;
@@ -52,7 +52,9 @@ export function parsePost(value: unknown): Post | null {
   if (!fields) return null;
 
   const sourceValue = fields.crosspost_parent_list?.[0];
-  const source = sourceValue ? postFieldsSchema.safeParse(sourceValue).data : undefined;
+  const source = sourceValue
+    ? postChildSchema.safeParse({ kind: 't3', data: sourceValue }).data?.data
+    : undefined;
   const content = source ?? fields;
   const url = content.url || content.permalink;
   const { media, previews, inlineMedia } = parsePostMedia(content);

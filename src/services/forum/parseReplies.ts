@@ -29,10 +29,12 @@ const stubFieldsSchema = z.object({
   children: z.array(z.string()),
 });
 
-const replySchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('t1'), data: commentFieldsSchema }),
-  z.object({ kind: z.literal('more'), data: stubFieldsSchema }),
-]);
+const replySchema = z.compile(
+  z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('t1'), data: commentFieldsSchema }),
+    z.object({ kind: z.literal('more'), data: stubFieldsSchema }),
+  ]),
+);
 
 const moreCommentsSchema = z.object({
   json: z.object({ data: z.object({ things: z.array(z.unknown()) }) }),
