@@ -6,7 +6,6 @@ import { MUTE_KIND_ICONS } from '../components/settings/FilterRows';
 import { AppText } from '../components/ui/AppText';
 import { BottomInset } from '../components/ui/BottomInset';
 import { StackHeader } from '../components/ui/HeaderBar';
-import { IconButton } from '../components/ui/IconButton';
 import { ListRow } from '../components/ui/ListRow';
 import { PillButton } from '../components/ui/PillButton';
 import { Screen } from '../components/ui/Screen';
@@ -70,15 +69,11 @@ export function FilterListScreen({ route }: ScreenProps<'FilterList'>): ReactNod
           <ListRow
             icon={MUTE_KIND_ICONS[kind]}
             label={rule.value}
-            trailing={
-              <IconButton
-                icon="delete-outline"
-                iconSize={22}
-                color="secondaryText"
-                label={t('filters.delete', { value: rule.value })}
-                onPress={() => deleteRule(rule)}
-              />
-            }
+            action={{
+              icon: 'delete-outline',
+              label: t('filters.delete', { value: rule.value }),
+              onPress: () => deleteRule(rule),
+            }}
             style={styles.row}
           />
         )}
@@ -107,5 +102,5 @@ export function FilterListScreen({ route }: ScreenProps<'FilterList'>): ReactNod
 
 const useStyles = createStyleHook((theme) => ({
   form: { padding: spacing.lg, paddingBottom: spacing.sm },
-  row: { ...createBottomHairline(theme), paddingVertical: spacing.xs, paddingRight: spacing.xs },
+  row: createBottomHairline(theme),
 }));

@@ -5,8 +5,7 @@ import * as z from 'zod/mini';
 export const deviceStateSchema = z.object({
   redditClientId: z.nullable(z.string()),
   lastSyncedAt: z.nullable(z.number()),
-  /** False until this device has merged an envelope of the current cloud account. */
-  hasMergedRemoteEnvelope: z.boolean(),
+  hasReadSyncStore: z.boolean(),
 });
 
 export type DeviceState = z.infer<typeof deviceStateSchema>;
@@ -16,7 +15,7 @@ export const deviceSlice = createSlice({
   initialState: (): DeviceState => ({
     redditClientId: null,
     lastSyncedAt: null,
-    hasMergedRemoteEnvelope: false,
+    hasReadSyncStore: false,
   }),
   reducers: {
     updateDeviceState(state, { payload }: PayloadAction<Partial<DeviceState>>) {

@@ -26,17 +26,16 @@ export function startSync(
   }
 
   function mergeRemoteEnvelope(remote: SyncEnvelope): void {
-    const merge = getState().device.hasMergedRemoteEnvelope
-      ? mergeEnvelopes
-      : mergeFirstRemoteEnvelope;
+    const merge = getState().device.hasReadSyncStore ? mergeEnvelopes : mergeFirstRemoteEnvelope;
     dispatch(setEnvelope(merge(getEnvelope(), remote, Date.now())));
-    dispatch(updateDeviceState({ hasMergedRemoteEnvelope: true }));
+    dispatch(updateDeviceState({ hasReadSyncStore: true }));
     // The running synchronisation writes the merged envelope, with every edit so far.
     cancelScheduledSync();
   }
 
   async function runSync(): Promise<void> {
     const result = await synchroniseEnvelope(syncStore, { getEnvelope, mergeRemoteEnvelope });
+    if (result === 'synced') dispatch(updateDeviceState({ hasReadSyncStore: true }));
     // Offline, iCloud accepts a write locally and uploads it later.
     const isDelivered =
       result === 'synced' && (getState().session.isOnline || syncStore.mode === 'backup');
@@ -68,9 +67,9 @@ export function startSync(
       dispatch(updateSession({ syncStatus: reason }));
       return;
     }
-    if (reason === 'accountChange' || reason === 'initialDownload') {
-      dispatch(updateDeviceState({ hasMergedRemoteEnvelope: false, lastSyncedAt: null }));
-    }
+    if (reason === 'accountChange') dispatch(updateDeviceState({ lastSyncedAt: null }));
+    // Until its initial download, iCloud answers every read with the device's own data.
+    if (reason === 'initialDownload') dispatch(updateDeviceState({ hasReadSyncStore: false }));
     requestSync();
   }
 

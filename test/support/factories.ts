@@ -1,6 +1,8 @@
+import { createEmptyEnvelope } from '../../src/services/sync/createEmptyEnvelope';
 import type { Comment } from '../../src/types/comment';
-import type { MuteKind, MuteRule } from '../../src/types/envelope';
+import type { MuteKind, MuteRule, Subscription, SyncEnvelope } from '../../src/types/envelope';
 import type { Post } from '../../src/types/post';
+import { DEFAULT_SETTINGS, type Settings } from '../../src/types/settings';
 
 export function createPost(overrides: Partial<Post> = {}): Post {
   return {
@@ -57,4 +59,19 @@ export function createComment(overrides: Partial<Comment> = {}): Comment {
 
 export function createMuteRule(kind: MuteKind, value: string, createdAt = 1): MuteRule {
   return { id: `${kind}:${value}`, kind, value, createdAt };
+}
+
+export function createNames(count: number, prefix = 'name'): string[] {
+  return Array.from({ length: count }, (_, index) => `${prefix}${String(index).padStart(3, '0')}`);
+}
+
+export function createSubscription(name: string, addedAt = 1): Subscription {
+  return { name, displayName: name, addedAt };
+}
+
+export function createEnvelope(
+  overrides: Partial<SyncEnvelope> = {},
+  settings: Partial<Settings> = {},
+): SyncEnvelope {
+  return { ...createEmptyEnvelope(), settings: { ...DEFAULT_SETTINGS, ...settings }, ...overrides };
 }

@@ -4,7 +4,6 @@ import { createStyleHook } from '../../hooks/useAppTheme';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { createBottomHairline } from '../../styles/commonStyles';
 import { AVATAR_SIZE } from '../communities/CommunityAvatar';
-import { IconButton } from '../ui/IconButton';
 import { IconDisc } from '../ui/IconDisc';
 import { ListRow } from '../ui/ListRow';
 
@@ -19,12 +18,12 @@ export function RemovedPostRow({ postId }: { postId: string }): ReactNode {
       label={t('post.removed')}
       labelColor="secondaryText"
       description={t('post.removedMessage')}
-      trailing={<IconButton {...saveAction} color="accent" />}
+      action={saveAction}
       style={styles.row}
     />
   );
 }
 
 const useStyles = createStyleHook((theme) => ({
-  row: { ...createBottomHairline(theme), paddingRight: 4 },
+  row: createBottomHairline(theme),
 }));

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../styles/commonStyles';
 import type { ColorName } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
-import type { IconName } from '../../types/action';
+import type { Action, IconName } from '../../types/action';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
@@ -18,6 +19,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   /** The current value of a setting. */
   value?: string;
   trailing?: ReactNode;
+  /** A trailing button, for a row that is not a control itself. */
+  action?: Action;
 }
 
 /** A row of a list, card or sheet. It is a control when it has `onPress`. */
@@ -29,6 +32,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  action,
   style,
   ...touchableProps
 }: ListRowProps): ReactNode {
@@ -56,7 +60,19 @@ export function ListRow({
     </>
   );
 
-  if (!touchableProps.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!touchableProps.onPress) {
+    // A row with a button must not be one element, or a screen reader could not reach the button.
+    return (
+      <View
+        accessible={!action}
+        role="listitem"
+        style={[styles.row, action && styles.rowWithAction, style]}
+      >
+        {content}
+        {action && <IconButton {...action} iconSize={22} color="secondaryText" />}
+      </View>
+    );
+  }
   return (
     <Touchable
       aria-label={value === undefined ? label : `${label}, ${value}`}
@@ -92,6 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  rowWithAction: { paddingVertical: spacing.sm, paddingRight: spacing.xs },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
