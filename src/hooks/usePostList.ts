@@ -47,7 +47,7 @@ export function usePostList(
     if (isDeferred || (errorKind && !hasNextPage)) return 'outdated';
     if (hasNextPage) return isAutoFillExhausted ? 'filtered' : 'loading';
     const hasOnlyHiddenPosts = posts.length === 0 && pages?.some((page) => page.posts.length > 0);
-    return hasOnlyHiddenPosts ? 'filtered' : 'complete';
+    return hasOnlyHiddenPosts && view !== 'saved' ? 'filtered' : 'complete';
   }
 
   const listEnd = getListEnd();

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { createPostThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum } from '../support/createCannedForum';
 import { renderApp } from '../support/renderApp';
-import { addMuteRule, pressButton, pullToRefresh, returnToFeed } from '../support/userActions';
+import { submitMuteRule, pressButton, pullToRefresh, returnToFeed } from '../support/userActions';
 
 const posts = [createPostThing('p1', { domain: 'news.example.com' }), createPostThing('p2')];
 
 beforeEach(async () => {
   await renderApp({ forum: createCannedForum({ posts }) });
-  await addMuteRule(/^Muted domains/, 'Domain or link', 'example.com');
+  await submitMuteRule(/^Muted domains/, 'Domain or link', 'example.com');
 });
 
 it('hides a post from a subdomain of the muted domain', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createPostThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum } from '../support/createCannedForum';
 import { renderApp } from '../support/renderApp';
-import { addMuteRule, returnToFeed } from '../support/userActions';
+import { submitMuteRule, returnToFeed } from '../support/userActions';
 
 const posts = [
   createPostThing('p1', { title: 'Spoiler inside' }),
@@ -11,7 +11,7 @@ const posts = [
 
 beforeEach(async () => {
   await renderApp({ forum: createCannedForum({ posts }) });
-  await addMuteRule(/^Keywords/, 'Word or phrase', 'spoiler');
+  await submitMuteRule(/^Keywords/, 'Word or phrase', 'spoiler');
   await returnToFeed();
 });
 

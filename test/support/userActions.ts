@@ -16,6 +16,7 @@ export async function pressElement(element: ReactTestInstance) {
 export const pressControl = (role: string, name: Name) =>
   pressElement(screen.getByRole(role, { name }));
 export const pressButton = (name: Name) => pressControl('button', name);
+export const pressLabel = (label: Name) => pressElement(screen.getByLabelText(label));
 export const pressText = (text: Name) => pressElement(screen.getByText(text));
 
 /** The tab bar is the last element on the screen. */
@@ -52,7 +53,7 @@ export function pullToRefresh(listId = 'post-list') {
   return emitEvent(screen.getByTestId(listId).props.refreshControl.props.onRefresh);
 }
 
-export async function addMuteRule(list: RegExp, fieldLabel: string, value: string) {
+export async function submitMuteRule(list: RegExp, fieldLabel: string, value: string) {
   await openTab('Settings');
   await pressButton(list);
   await enterText(fieldLabel, value);

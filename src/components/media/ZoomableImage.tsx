@@ -2,6 +2,8 @@ import { Image } from 'expo-image';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import {
   fitContainer,
   ResumableZoom,
@@ -58,13 +60,19 @@ export function ZoomableImage({
     updateZoomState(scale);
   }
 
-  // The zoom view clamps the offset to its measured size, which it has one frame after layout.
-  function scrollToTop(): void {
-    requestAnimationFrame(() =>
-      zoomRef.current?.setTransformState({ scale: 1, translateX: 0, translateY: topOffset }, false),
-    );
+  function resetToTop(): void {
+    zoomRef.current?.setTransformState({ scale: 1, translateX: 0, translateY: topOffset }, false);
     updateZoomState(1);
   }
+
+  // The zoom view clamps an offset to the sizes that it has measured, so the reset follows them.
+  const measuredOverflow = useSharedValue(0);
+  useAnimatedReaction(
+    () => measuredOverflow.get(),
+    (overflow, previousOverflow) => {
+      if (previousOverflow !== null && overflow !== previousOverflow) scheduleOnRN(resetToTop);
+    },
+  );
 
   function handleSwipe(direction: SwipeDirection): void {
     const isScroll = direction === 'up' || (direction === 'down' && !panStartedAtTopRef.current);
@@ -77,6 +85,10 @@ export function ZoomableImage({
       extendGestures
       maxScale={MAX_SCALE}
       panEnabled={isZoomed || isTall}
+      onUpdate={({ childSize, containerSize }) => {
+        'worklet';
+        measuredOverflow.set(childSize.height - containerSize.height);
+      }}
       onTap={onTap}
       onSwipe={handleSwipe}
       onPanStart={() => {
@@ -92,7 +104,6 @@ export function ZoomableImage({
           { name: 'zoom', label: t(isZoomed ? 'media.zoomOut' : 'media.zoomIn') },
         ]}
         onAccessibilityAction={toggleZoom}
-        onLayout={scrollToTop}
       >
         <Image
           testID="viewer-image"

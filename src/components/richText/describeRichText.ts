@@ -20,9 +20,7 @@ export function describeRichText(
 ): RichTextDescription {
   const spans = getSpanLists(blocks).flat();
   const mediaBlocks = listLeafBlocks(blocks).filter((block) => block.type === 'media');
-  const spoilerIds = [...spans, ...mediaBlocks]
-    .map(({ spoilerId }) => spoilerId)
-    .filter(controls.isSpoilerConcealed);
+  const spoilerIds = [...spans, ...mediaBlocks].flatMap(({ spoilerId }) => spoilerId ?? []);
 
   const linkActions = spans.flatMap(({ text, href, spoilerId }) =>
     href && !controls.isSpoilerConcealed(spoilerId)
@@ -36,14 +34,13 @@ export function describeRichText(
     label: t(`media.open.${item.type}`),
     onPress: () => controls.openMedia(item),
   }));
-  const spoilerActions =
-    spoilerIds.length > 0
-      ? [{ label: t('richText.revealSpoiler'), onPress: () => controls.revealSpoilers(spoilerIds) }]
-      : [];
+  const spoilerActions = spoilerIds.some(controls.isSpoilerConcealed)
+    ? [{ label: t('richText.revealSpoiler'), onPress: () => controls.revealSpoilers(spoilerIds) }]
+    : [];
 
   return {
     text: convertToPlainText(blocks, {
-      revealSpoilers: spoilerIds.length === 0,
+      revealSpoilers: spoilerIds.filter((spoilerId) => !controls.isSpoilerConcealed(spoilerId)),
       spoilerPlaceholder: t('richText.spoilerPlaceholder'),
     }),
     actions: [...spoilerActions, ...linkActions, ...mediaActions],

@@ -139,6 +139,14 @@ describe('fetchArticle', () => {
     expect(client.requests).toEqual([]);
   });
 
+  it('requests an http link over https', async () => {
+    const client = createClient({ body: BODY });
+
+    await fetchArticle(client, 'http://example.com/story');
+
+    expect(client.requests[0].url.href).toBe(ARTICLE_URL);
+  });
+
   it('rejects when the signal aborts', async () => {
     const controller = new AbortController();
 

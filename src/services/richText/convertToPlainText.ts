@@ -1,7 +1,8 @@
 import type { RichTextBlock, TextSpan } from '../../types/richText';
 
 interface PlainTextOptions {
-  revealSpoilers: boolean;
+  /** All spoilers, none, or those with the given IDs. */
+  revealSpoilers: boolean | number[];
   /** Replaces each concealed spoiler. */
   spoilerPlaceholder?: string;
 }
@@ -10,9 +11,11 @@ const DEFAULT_SPOILER_PLACEHOLDER = '■■■■■';
 
 function joinSpans(spans: TextSpan[], options: PlainTextOptions): string {
   const { revealSpoilers, spoilerPlaceholder = DEFAULT_SPOILER_PLACEHOLDER } = options;
+  const isRevealed = (spoilerId: number): boolean =>
+    Array.isArray(revealSpoilers) ? revealSpoilers.includes(spoilerId) : revealSpoilers;
   return spans
     .map((span, index) => {
-      if (revealSpoilers || span.spoilerId === undefined) return span.text;
+      if (span.spoilerId === undefined || isRevealed(span.spoilerId)) return span.text;
       return span.spoilerId === spans[index - 1]?.spoilerId ? '' : spoilerPlaceholder;
     })
     .join('');
