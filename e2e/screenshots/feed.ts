@@ -1,0 +1,82 @@
+import { openFirstPostMenu } from '../support/actions';
+import { defineScreenshot } from '../support/defineScreenshot';
+import {
+  goOffline,
+  openSetting,
+  scrollListToText,
+  tapButton,
+  tapTab,
+  tapText,
+  waitForText,
+} from '../support/steps';
+
+const FIRST_TITLE = 'A replanted seagrass meadow';
+const scenario = 'returning';
+
+defineScreenshot('feed', { expectedText: FIRST_TITLE });
+defineScreenshot(
+  'feed-scrolled',
+  { expectedText: 'pencil notes' },
+  scrollListToText('Ardle Ridge'),
+);
+defineScreenshot('feed-top', { scenario, expectedText: 'This week' }, tapTab('Top'));
+defineScreenshot(
+  'feed-compact',
+  { scenario, expectedText: FIRST_TITLE },
+  openSetting(/^Layout and text size/),
+  tapText(/^Compact$/),
+  tapButton('Back'),
+  tapTab('Feed'),
+);
+defineScreenshot('feed-empty', { scenario: 'fresh', expectedText: 'Follow a community' });
+defineScreenshot('feed-loading', { scenario: 'slow', expectedText: 'Hot' });
+defineScreenshot(
+  'feed-offline-banner',
+  { expectedText: 'Offline' },
+  waitForText(FIRST_TITLE),
+  goOffline,
+);
+defineScreenshot('feed-offline', { scenario: 'offline', expectedText: "You're offline" });
+defineScreenshot('feed-busy', { scenario: 'rate-limited', expectedText: 'The forum is busy' });
+defineScreenshot('feed-access-refused', {
+  scenario: 'access-refused',
+  expectedText: 'Reddit refused access',
+});
+defineScreenshot('feed-server-error', {
+  scenario: 'server-error',
+  expectedText: 'Reddit is having trouble',
+});
+defineScreenshot(
+  'feed-menu',
+  { scenario, expectedText: 'Hide visited' },
+  tapButton('Feed options'),
+);
+defineScreenshot('feed-post-menu', { expectedText: 'Mute author' }, openFirstPostMenu);
+defineScreenshot(
+  'feed-undo-toast',
+  { expectedText: 'Undo' },
+  openFirstPostMenu,
+  tapButton('Mute author'),
+);
+defineScreenshot('feed-rating', { expectedText: 'See the list' }, (page) =>
+  page.getByRole('button', { name: 'High reliability' }).first().tap(),
+);
+defineScreenshot(
+  'feed-group-menu',
+  { scenario, expectedText: 'Outdoors' },
+  tapButton('Choose a feed'),
+);
+defineScreenshot(
+  'feed-group',
+  { scenario, expectedText: 'Ardle Ridge' },
+  tapButton('Choose a feed'),
+  tapText('Outdoors'),
+);
+defineScreenshot(
+  'feed-group-empty',
+  { scenario, expectedText: 'This group is empty' },
+  tapButton('Choose a feed'),
+  tapText('Weekend'),
+);
+defineScreenshot('feed-saved', { scenario, expectedText: 'Ardle Ridge' }, tapButton('Saved'));
+defineScreenshot('feed-saved-empty', { expectedText: 'Nothing saved yet' }, tapButton('Saved'));

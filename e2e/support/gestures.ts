@@ -1,0 +1,91 @@
+import type { Locator, Page } from '@playwright/test';
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+const STEP_COUNT = 12;
+const LONG_PRESS_MS = 800;
+/** A finger that rests before it lifts starts no fling, whose end would swallow the next tap. */
+const FLING_PREVENTION_MS = 200;
+
+/** Moves one finger along each path, in the same touch. */
+async function moveFingers(
+  page: Page,
+  paths: [Point, Point][],
+  holdMs = 0,
+  endType: 'touchEnd' | 'touchCancel' = 'touchEnd',
+) {
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (fraction: number) =>
+    paths.map(([start, end], id) => ({
+      id,
+      x: start.x + (end.x - start.x) * fraction,
+      y: start.y + (end.y - start.y) * fraction,
+    }));
+
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
+  for (let step = 1; step <= STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(step / STEP_COUNT),
+    });
+  }
+  await page.waitForTimeout(holdMs);
+  await session.send('Input.dispatchTouchEvent', {
+    type: endType,
+    touchPoints: [],
+  });
+}
+
+async function getCentre(locator: Locator): Promise<Point> {
+  await locator.scrollIntoViewIfNeeded();
+  const box = await locator.boundingBox();
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+export function swipeBetween(page: Page, start: Point, end: Point) {
+  return moveFingers(page, [[start, end]]);
+}
+
+export async function swipeLeft(locator: Locator) {
+  const { x, y } = await getCentre(locator);
+  await moveFingers(
+    locator.page(),
+    [
+      [
+        { x: x + 100, y },
+        { x: x - 100, y },
+      ],
+    ],
+    FLING_PREVENTION_MS,
+  );
+}
+
+export async function pressAndHold(locator: Locator) {
+  const centre = await getCentre(locator);
+  // Lifting the finger would click the sheet that has opened under it.
+  await moveFingers(locator.page(), [[centre, centre]], LONG_PRESS_MS, 'touchCancel');
+}
+
+export function pinchOut(page: Page, { x, y }: Point) {
+  return moveFingers(page, [
+    [
+      { x: x - 40, y },
+      { x: x - 140, y },
+    ],
+    [
+      { x: x + 40, y },
+      { x: x + 140, y },
+    ],
+  ]);
+}
+
+/** Waits for the animation that follows a gesture. */
+export async function waitUntilStable(locator: Locator) {
+  await (await locator.elementHandle()).waitForElementState('stable');
+}
