@@ -14,7 +14,7 @@ export interface FakeResponse {
   finalUrl?: string;
 }
 
-export type FakeResult = FakeResponse | 'networkError' | 'timeout';
+export type FakeResult = FakeResponse | 'networkError';
 export type RequestHandler = (request: FakeRequest) => FakeResult | Promise<FakeResult>;
 
 function encodeBody(body: unknown): { bytes: Uint8Array; contentType: string } {
@@ -29,16 +29,19 @@ function encodeBody(body: unknown): { bytes: Uint8Array; contentType: string } {
   };
 }
 
+function waitForAbort({ signal }: InternalAxiosRequestConfig): Promise<FakeResult> {
+  return new Promise((resolve) =>
+    signal?.addEventListener?.('abort', () => resolve('networkError')),
+  );
+}
+
 /** Creates an axios adapter that answers from `handleRequest`, as the XHR adapter would. */
 export function createFakeHttpAdapter(handleRequest: RequestHandler): AxiosAdapter {
   return async (config) => {
     const url = new URL(axios.getUri(config));
-    const result = await handleRequest({ url, config });
+    const result = await Promise.race([handleRequest({ url, config }), waitForAbort(config)]);
     if (result === 'networkError') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    }
-    if (result === 'timeout') {
-      throw new AxiosError('Timeout exceeded', AxiosError.ECONNABORTED, config);
     }
 
     const { bytes, contentType } = encodeBody(result.body);

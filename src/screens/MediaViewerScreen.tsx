@@ -72,7 +72,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   return (
     <SchemeProvider scheme="dark">
       {isFocused && <StatusBar barStyle="light-content" />}
-      <View aria-modal onAccessibilityEscape={goBack} style={commonStyles.fill}>
+      <View accessibilityViewIsModal onAccessibilityEscape={goBack} style={commonStyles.fill}>
         <SwipeToDismiss isEnabled={!isZoomed} onDismiss={goBack} overlay={overlay}>
           <Carousel
             ref={carouselRef}

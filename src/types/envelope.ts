@@ -52,6 +52,5 @@ export type Subscription = z.infer<typeof subscriptionSchema>;
 export type MuteRule = z.infer<typeof muteRuleSchema>;
 export type MuteKind = MuteRule['kind'];
 export type SavedPost = z.infer<typeof savedPostSchema>;
-export type CommunityGroup = z.infer<typeof communityGroupSchema>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type SyncEnvelope = z.infer<typeof envelopeSchema>;

@@ -55,15 +55,15 @@ export interface PhotoLibrary {
   saveImage: (url: string) => Promise<'saved' | 'denied'>;
 }
 
-export interface Clipboard {
+interface Clipboard {
   setText: (text: string) => void;
 }
 
-export interface Haptics {
+interface Haptics {
   triggerImpact: () => void;
 }
 
-export interface ScreenReader {
+interface ScreenReader {
   moveFocus: (view: View) => void;
 }
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import type { Community } from '../../src/types/community';
 import { renderApp } from '../support/renderApp';
 import { LINK_POST_TITLE, TOP_COMMENT_TEXT } from '../support/sampleContent';
 import { openTab, pressButton, pressControl, pressText } from '../support/userActions';

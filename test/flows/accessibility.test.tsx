@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createCommentThing, createPostThing } from '../../dev/fakes/redditBodies';
-import type { Post } from '../../src/types/post';
 import { createCannedForum } from '../support/createCannedForum';
 import { openCannedThread } from '../support/openScreens';
 import { renderApp } from '../support/renderApp';

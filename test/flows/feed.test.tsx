@@ -102,7 +102,6 @@ describe('a feed whose second chunk fails once', () => {
 
 it.each([
   ["You're offline", 'networkError'],
-  ['Reddit is taking too long', 'timeout'],
   [
     'The forum is busy, try again shortly',
     { status: 429, body: {}, headers: { 'retry-after': '0' } },
@@ -114,6 +113,14 @@ it.each([
   await renderApp({ forum: () => result });
 
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+it('reports a request without a response after 20 seconds', async () => {
+  await renderApp({ forum: () => new Promise(() => undefined) });
+
+  await advanceTime(20_000);
+
+  expect(screen.getByText('Reddit is taking too long')).toBeOnTheScreen();
 });
 
 it('says how long a rate-limited request waits', async () => {

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { createCommentThing, createPostThing } from '../../dev/fakes/redditBodies';
-import type { Post } from '../../src/types/post';
 import { createCannedForum, createPagedForum } from '../support/createCannedForum';
 import { createMuteRule, createNames } from '../support/factories';
 import { openAppUrl, openCannedThread } from '../support/openScreens';

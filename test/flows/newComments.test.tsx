@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { createCommentThing, createPostThing } from '../../dev/fakes/redditBodies';
-import type { Comment } from '../../src/types/comment';
 import { createCannedForum } from '../support/createCannedForum';
 import { openCannedThread } from '../support/openScreens';
 import { restartApp } from '../support/renderApp';

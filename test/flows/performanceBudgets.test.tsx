@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Parser } from 'htmlparser2';
 import { createCommentThing } from '../../dev/fakes/redditBodies';
-import type { Comment } from '../../src/types/comment';
 import { createCannedForum, createPagedForum, delayResponses } from '../support/createCannedForum';
 import { createMuteRule, createNames } from '../support/factories';
 import { openCannedThread } from '../support/openScreens';

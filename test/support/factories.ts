@@ -1,5 +1,4 @@
 import { createEmptyEnvelope } from '../../src/services/sync/createEmptyEnvelope';
-import type { Comment } from '../../src/types/comment';
 import type { MuteKind, MuteRule, Subscription, SyncEnvelope } from '../../src/types/envelope';
 import type { Post } from '../../src/types/post';
 import { DEFAULT_SETTINGS, type Settings } from '../../src/types/settings';
@@ -30,29 +29,6 @@ export function createPost(overrides: Partial<Post> = {}): Post {
     media: { type: 'none', urls: [], items: [] },
     poll: null,
     crosspostSource: null,
-    ...overrides,
-  };
-}
-
-export function createComment(overrides: Partial<Comment> = {}): Comment {
-  return {
-    id: 'c1',
-    author: 'bob',
-    body: 'A comment',
-    bodyHtml: '<p>A comment</p>',
-    score: 5,
-    isScoreHidden: false,
-    createdUtc: 1_790_000_000,
-    depth: 0,
-    parentId: 't3_p1',
-    isSubmitter: false,
-    isModerator: false,
-    isPinned: false,
-    isEdited: false,
-    children: [],
-    moreCount: 0,
-    moreIds: [],
-    hasContinuation: false,
     ...overrides,
   };
 }

@@ -1,6 +1,5 @@
 /** Text from the sample forum. The link post is the first of "science". */
 export const LINK_POST_TITLE = /^A replanted seagrass meadow/;
-export const LINK_POST_URL = /^https:\/\/fieldnotes\.example\//;
 export const TOP_COMMENT_TEXT = /^The control bays are what make this convincing/;
 export const REPLY_TEXT = /^Thank you for noticing/;
 export const IMAGE_POST_TITLE = /^Marmalade has supervised/;

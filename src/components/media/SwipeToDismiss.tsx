@@ -51,13 +51,12 @@ export function SwipeToDismiss({
       <GestureDetector gesture={gesture}>
         <Animated.View style={[commonStyles.fill, contentStyle]}>{children}</Animated.View>
       </GestureDetector>
-      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, fadeStyle]}>
-        {overlay}
-      </Animated.View>
+      <Animated.View style={[styles.overlay, fadeStyle]}>{overlay}</Animated.View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: { ...StyleSheet.absoluteFill, backgroundColor: mediaColors.mediaBackground },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import Video, { ViewType, type VideoRef } from 'react-native-video';
+import Video, { type VideoRef } from 'react-native-video';
 import type { VideoPlayback } from '../../hooks/useVideoPlayback';
 import type { MediaItem } from '../../types/post';
 
@@ -45,8 +45,6 @@ export function VideoPlayer({
         muted={isMuted}
         repeat
         resizeMode="contain"
-        // Unlike a surface view, a texture view follows the dismiss animation.
-        viewType={ViewType.TEXTURE}
         // Muted playback must not interrupt the audio of other apps.
         disableFocus={isMuted}
         mixWithOthers={isMuted ? 'mix' : 'inherit'}

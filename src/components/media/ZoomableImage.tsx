@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +10,8 @@ import {
   type SwipeDirection,
 } from 'react-native-zoom-toolkit';
 import type { MediaItem, SizedImage } from '../../types/post';
-import { getAspectRatio, isTallImage, selectPreview } from '../../utils/images';
+import { getAspectRatio, isTallImage } from '../../utils/images';
+import { FullSizeImage } from './FullSizeImage';
 
 export interface ZoomableImageProps {
   item: MediaItem;
@@ -90,7 +90,10 @@ export function ZoomableImage({
         measuredOverflow.set(childSize.height - containerSize.height);
       }}
       onTap={onTap}
-      onSwipe={handleSwipe}
+      onSwipe={(direction) => {
+        'worklet';
+        scheduleOnRN(handleSwipe, direction);
+      }}
       onPanStart={() => {
         panStartedAtTopRef.current = (zoomRef.current?.getState().translateY ?? 0) >= topOffset - 1;
       }}
@@ -105,20 +108,15 @@ export function ZoomableImage({
         ]}
         onAccessibilityAction={toggleZoom}
       >
-        <Image
-          testID="viewer-image"
-          source={{ uri: item.url }}
-          placeholder={selectPreview(item.previews, viewport.width, 0)?.url}
-          placeholderContentFit="contain"
-          contentFit="contain"
-          cachePolicy="memory"
-          allowDownscaling={false}
-          onLoad={({ source }) => {
-            setLoadedImage(source);
+        <FullSizeImage
+          item={item}
+          size={size}
+          isLoaded={loadedImage !== undefined}
+          onLoad={(image) => {
+            setLoadedImage(image);
             onLoad();
           }}
           onError={onError}
-          style={size}
         />
       </View>
     </ResumableZoom>

@@ -1,4 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { commonStyles } from '../../styles/commonStyles';
 import { radius, spacing } from '../../styles/tokens';
 import type { Post } from '../../types/post';
 import type { ListView } from '../../types/settings';
+import { memoiseByObject } from '../../utils/memoiseByObject';
 import { BottomInset } from '../ui/BottomInset';
 import { PillButton } from '../ui/PillButton';
 import { ThemedRefreshControl } from '../ui/ThemedRefreshControl';
@@ -27,7 +29,7 @@ interface PostListProps {
   emptyState: ReactNode;
 }
 
-const getPostKey = (post: Post): string => post.id;
+const getPageId = memoiseByObject(() => nanoid());
 /** Rows of one type have the same structure, which makes recycling them cheap. */
 const getPostType = (post: Post): string => (post.isSelf ? 'text' : post.media.type);
 
@@ -52,6 +54,10 @@ export function PostList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [firstPage]);
 
+  // The list keeps its position at a row with a known key. A new first page must start at the top.
+  const keyPrefix = firstPage ? getPageId(firstPage) : '';
+  const getPostKey = useCallback((post: Post) => keyPrefix + post.id, [keyPrefix]);
+
   const renderPost = useCallback<ListRenderItem<Post>>(
     ({ item: post }) =>
       view === 'saved' && post.isRemoved ? (
@@ -74,8 +80,6 @@ export function PostList({
           keyExtractor={getPostKey}
           getItemType={getPostType}
           {...listHandlers}
-          // At the top, new posts must push the old ones down and not appear above the viewport.
-          maintainVisibleContentPosition={{ disabled: !isReading }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           onEndReached={handleEndReached}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { createStyleHook } from '../../hooks/useAppTheme';
 import { getListMarker } from '../../services/richText/convertToPlainText';
 import { commonStyles, MONOSPACE_FONT_FAMILY } from '../../styles/commonStyles';
@@ -8,6 +7,7 @@ import type { ColorName } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import type { RichTextBlock } from '../../types/richText';
 import { AppText } from '../ui/AppText';
+import { HorizontalScroll } from './HorizontalScroll';
 import { MediaBlock } from './MediaBlock';
 import { RichTextContext, type RichTextControls } from './RichTextContext';
 import { Spans } from './Spans';
@@ -48,11 +48,11 @@ function Block({ block, ...appearance }: TextAppearance & { block: RichTextBlock
       );
     case 'code':
       return (
-        <ScrollView horizontal style={styles.codeFrame}>
+        <HorizontalScroll style={styles.codeFrame}>
           <AppText variant="metadata" style={styles.code}>
             <Spans spans={block.spans} />
           </AppText>
-        </ScrollView>
+        </HorizontalScroll>
       );
     case 'quote':
       return (
@@ -106,7 +106,7 @@ export function RichText({ controls, ...blocksProps }: RichTextProps): ReactNode
 const useStyles = createStyleHook(({ colors }) => ({
   body: { gap: spacing.sm },
   longText: { gap: spacing.md },
-  codeFrame: { flexGrow: 0, borderRadius: radius.sm, backgroundColor: colors.surface },
+  codeFrame: { borderRadius: radius.sm, backgroundColor: colors.surface },
   code: { padding: spacing.md, fontFamily: MONOSPACE_FONT_FAMILY, fontWeight: '400' },
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.outline },
   list: { gap: spacing.xs },

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { createStyleHook, useAppTheme } from '../../hooks/useAppTheme';
 import { createBorder, createBottomHairline } from '../../styles/commonStyles';
 import { radius, spacing } from '../../styles/tokens';
 import type { TableRow } from '../../types/richText';
 import { AppText } from '../ui/AppText';
+import { HorizontalScroll } from './HorizontalScroll';
 import { Spans } from './Spans';
 
 const MIN_COLUMN_LENGTH = 4;
@@ -34,36 +34,33 @@ export function TableBlock({ rows }: { rows: TableRow[] }): ReactNode {
   const columnWidths = getColumnWidths(rows, useAppTheme().text.metadata.fontSize * fontScale);
 
   return (
-    <ScrollView horizontal style={styles.frame} contentContainerStyle={styles.content}>
-      <View style={styles.content}>
-        {rows.map(({ isHeader, cells }, rowIndex) => (
-          <View
-            key={rowIndex}
-            style={[
-              styles.row,
-              isHeader && styles.headerRow,
-              rowIndex < rows.length - 1 && styles.separator,
-            ]}
-          >
-            {columnWidths.map((width, index) => (
-              <AppText
-                key={index}
-                variant={isHeader ? 'metadataName' : 'metadata'}
-                style={[styles.cell, { width, textAlign: cells[index]?.align }]}
-              >
-                <Spans spans={cells[index]?.spans ?? []} />
-              </AppText>
-            ))}
-          </View>
-        ))}
-      </View>
-    </ScrollView>
+    <HorizontalScroll style={styles.frame}>
+      {rows.map(({ isHeader, cells }, rowIndex) => (
+        <View
+          key={rowIndex}
+          style={[
+            styles.row,
+            isHeader && styles.headerRow,
+            rowIndex < rows.length - 1 && styles.separator,
+          ]}
+        >
+          {columnWidths.map((width, index) => (
+            <AppText
+              key={index}
+              variant={isHeader ? 'metadataName' : 'metadata'}
+              style={[styles.cell, { width, textAlign: cells[index]?.align }]}
+            >
+              <Spans spans={cells[index]?.spans ?? []} />
+            </AppText>
+          ))}
+        </View>
+      ))}
+    </HorizontalScroll>
   );
 }
 
 const useStyles = createStyleHook((theme) => ({
-  frame: { ...createBorder(theme, radius.sm), flexGrow: 0 },
-  content: { flexGrow: 1 },
+  frame: createBorder(theme, radius.sm),
   row: { flexDirection: 'row' },
   headerRow: { backgroundColor: theme.colors.surface },
   separator: createBottomHairline(theme),

@@ -17,6 +17,7 @@ export function TextSizeStepper(): ReactNode {
 
   return (
     <ListRow
+      accessible={false}
       icon="format-size"
       label={t('display.textSize')}
       description={t(`display.textSizes.${textSize}`)}

@@ -64,7 +64,7 @@ export function ListRow({
     // A row with a button must not be one element, or a screen reader could not reach the button.
     return (
       <View
-        accessible={!action}
+        accessible={touchableProps.accessible ?? !action}
         role="listitem"
         style={[styles.row, action && styles.rowWithAction, style]}
       >

@@ -30,7 +30,11 @@ export function SegmentedControl<Value extends string>({
           onPress={() => onSelect(value)}
           style={styles.target}
         >
-          <View style={[styles.segment, value === selectedValue && styles.selectedSegment]}>
+          {/* Android loses the radius of a flattened view when it gains a background. */}
+          <View
+            collapsable={false}
+            style={[styles.segment, value === selectedValue && styles.selectedSegment]}
+          >
             <AppText
               variant="smallControl"
               color={value === selectedValue ? 'onAccent' : 'secondaryText'}

@@ -92,7 +92,6 @@ describe('fetchArticle', () => {
 
   it.each<[string, FakeResult]>([
     ['network', 'networkError'],
-    ['timeout', 'timeout'],
     ['errorStatus', { status: 403, body: BODY }],
     ['notHtml', { body: BODY, headers: { 'content-type': 'application/pdf' } }],
     ['tooLarge', { body: new Uint8Array(MAX_ARTICLE_BYTES + 1) }],
@@ -137,6 +136,16 @@ describe('fetchArticle', () => {
       reason: 'invalidUrl',
     });
     expect(client.requests).toEqual([]);
+  });
+
+  it('rejects after 15 seconds without a response', async () => {
+    jest.useFakeTimers();
+    const httpAdapter = createFakeHttpAdapter(() => new Promise(() => undefined));
+    const article = fetchArticle({ httpAdapter, userAgent: 'test-agent' }, ARTICLE_URL);
+
+    jest.advanceTimersByTime(15_000);
+
+    await expect(article).rejects.toMatchObject({ reason: 'timeout' });
   });
 
   it('requests an http link over https', async () => {

@@ -20,12 +20,23 @@ it('resolves for an error status', async () => {
 
 it.each([
   ['network', 'networkError'],
-  ['timeout', 'timeout'],
   ['tooLarge', { body: 'x'.repeat(101) }],
 ] as const)('rejects with the failure %s', async (expectedFailure, result) => {
   const adapter = createFakeHttpAdapter(() => result);
 
   await expect(sendRequest(adapter, options)).rejects.toMatchObject({ failure: expectedFailure });
+});
+
+it('rejects when no response arrives within the timeout', async () => {
+  jest.useFakeTimers();
+  const request = sendRequest(
+    createFakeHttpAdapter(() => new Promise(() => undefined)),
+    options,
+  );
+
+  jest.advanceTimersByTime(options.timeout);
+
+  await expect(request).rejects.toMatchObject({ failure: 'timeout' });
 });
 
 it('rejects as cancelled when the signal aborts', async () => {

@@ -25,7 +25,7 @@ interface RequestOptions extends AxiosRequestConfig {
  */
 export async function sendRequest<Body>(
   adapter: AxiosAdapter,
-  { maxResponseBytes, signal, ...config }: RequestOptions,
+  { maxResponseBytes, timeout, signal, ...config }: RequestOptions,
 ): Promise<AxiosResponse<Body>> {
   const controller = new AbortController();
   let abortCause: RequestFailure | undefined;
@@ -36,6 +36,8 @@ export async function sendRequest<Body>(
   }
   const cancelRequest = (): void => abortRequest('cancelled');
 
+  // Android's XHR reports its own timeout as a network error.
+  const timeoutTimer = setTimeout(() => abortRequest('timeout'), timeout);
   if (signal?.aborted) cancelRequest();
   signal?.addEventListener('abort', cancelRequest);
   try {
@@ -52,9 +54,9 @@ export async function sendRequest<Body>(
     });
   } catch (error) {
     if (!axios.isAxiosError(error)) throw error;
-    const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
-    throw new RequestError(abortCause ?? (isTimeout ? 'timeout' : 'network'), config.url);
+    throw new RequestError(abortCause ?? 'network', config.url);
   } finally {
+    clearTimeout(timeoutTimer);
     signal?.removeEventListener('abort', cancelRequest);
   }
 }

@@ -4,7 +4,7 @@ import { parseBackupText } from '../sync/backupFile';
 import { ImportError } from './ImportError';
 import { parseImportText, type ImportEntry } from './parseImportText';
 
-export type ImportFailure = ImportError['reason'] | 'newerBackup' | 'unreadable' | 'empty';
+type ImportFailure = ImportError['reason'] | 'newerBackup' | 'unreadable' | 'empty';
 
 export type ImportContent =
   | { kind: 'entries'; entries: ImportEntry[] }
