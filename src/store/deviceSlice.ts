@@ -5,7 +5,6 @@ import * as z from 'zod/mini';
 export const deviceStateSchema = z.object({
   redditClientId: z.nullable(z.string()),
   lastSyncedAt: z.nullable(z.number()),
-  hasReadSyncStore: z.boolean(),
 });
 
 export type DeviceState = z.infer<typeof deviceStateSchema>;
@@ -15,7 +14,6 @@ export const deviceSlice = createSlice({
   initialState: (): DeviceState => ({
     redditClientId: null,
     lastSyncedAt: null,
-    hasReadSyncStore: false,
   }),
   reducers: {
     updateDeviceState(state, { payload }: PayloadAction<Partial<DeviceState>>) {

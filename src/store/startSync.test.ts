@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import {
   createFakeCloud,
   createFakeSyncStore,
@@ -8,8 +9,6 @@ import { startTestStore } from '../../test/support/startTestStore';
 import type { SyncEnvelope } from '../types/envelope';
 import { followCommunities, unfollowCommunity } from './subscriptions';
 import { applyEdit, changeSettings } from './syncedSlice';
-
-const DAY_MS = 86_400_000;
 
 jest.useFakeTimers();
 
@@ -80,10 +79,12 @@ describe('writing', () => {
     expect(getState().session.syncStatus).toBe('quotaExceeded');
   });
 
-  it('reports a quota violation from the store', async () => {
-    const { syncStore, getState } = await startDevice();
+  it('reports a quota violation until the data changes', async () => {
+    const { syncStore, getState, setForeground } = await startDevice();
 
     syncStore.emitChange('quotaExceeded');
+    setForeground(false);
+    await waitForSync();
 
     expect(getState().session.syncStatus).toBe('quotaExceeded');
   });
@@ -104,7 +105,7 @@ describe('writing', () => {
 });
 
 describe('a fresh install', () => {
-  const remoteEnvelope = createEnvelope({}, { accent: 'teal', updatedAt: 1 });
+  const remoteEnvelope = createEnvelope({ createdAt: 1 }, { accent: 'teal', updatedAt: 1 });
 
   it('writes nothing to an empty cloud', async () => {
     expect((await startDevice()).cloud.writeCount).toBe(0);
@@ -129,17 +130,20 @@ describe('a fresh install', () => {
     expect(getCloudEnvelope(cloud).settings).toMatchObject({ accent: 'teal', feedSort: 'new' });
   });
 
-  it("keeps the stored settings beside one changed before iCloud's initial download", async () => {
-    const { dispatch, syncStore, cloud } = await startDevice();
-    dispatch(changeSettings({ feedSort: 'new' }));
-    await waitForSync();
+  it.each(['remoteChange', 'accountChange'] as const)(
+    'keeps stored settings that arrive with a later %s',
+    async (reason) => {
+      const { dispatch, syncStore, cloud } = await startDevice();
+      dispatch(changeSettings({ feedSort: 'new' }));
+      await waitForSync();
 
-    cloud.storedText = JSON.stringify(remoteEnvelope);
-    syncStore.emitChange('initialDownload');
-    await waitForSync();
+      cloud.storedText = JSON.stringify(remoteEnvelope);
+      syncStore.emitChange(reason);
+      await waitForSync();
 
-    expect(getCloudEnvelope(cloud).settings).toMatchObject({ accent: 'teal', feedSort: 'new' });
-  });
+      expect(getCloudEnvelope(cloud).settings).toMatchObject({ accent: 'teal', feedSort: 'new' });
+    },
+  );
 
   it('can return a setting to its default', async () => {
     const { dispatch, cloud } = await startDevice();
@@ -154,7 +158,7 @@ describe('a fresh install', () => {
 });
 
 describe('a device whose clock is a year slow', () => {
-  const futureTime = Date.now() + 365 * DAY_MS;
+  const futureTime = Date.now() + 365 * millisecondsInDay;
   const remoteEnvelope = createEnvelope(
     { subscriptions: [createSubscription('aww', futureTime)] },
     { updatedAt: futureTime },

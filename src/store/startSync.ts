@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { SYNC_WRITE_DELAY_MS } from '../constants/limits';
 import { mergeEnvelopes } from '../services/sync/mergeEnvelopes';
-import { mergeFirstRemoteEnvelope } from '../services/sync/mergeFirstRemoteEnvelope';
 import { synchroniseEnvelope } from '../services/sync/synchroniseEnvelope';
 import type { SyncEnvelope } from '../types/envelope';
 import type { SyncChangeReason, SyncStore } from '../types/syncStore';
@@ -18,6 +17,8 @@ export function startSync(
   const runExclusively = pLimit(1);
   const getEnvelope = (): SyncEnvelope => selectEnvelope(getState());
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
+  // iCloud reports a quota violation once, and still returns the rejected value from its local copy.
+  let overQuotaEnvelope: SyncEnvelope | undefined;
   let previousState = getState();
 
   function cancelScheduledSync(): void {
@@ -26,16 +27,17 @@ export function startSync(
   }
 
   function mergeRemoteEnvelope(remote: SyncEnvelope): void {
-    const merge = getState().device.hasReadSyncStore ? mergeEnvelopes : mergeFirstRemoteEnvelope;
-    dispatch(setEnvelope(merge(getEnvelope(), remote, Date.now())));
-    dispatch(updateDeviceState({ hasReadSyncStore: true }));
+    dispatch(setEnvelope(mergeEnvelopes(getEnvelope(), remote, Date.now())));
     // The running synchronisation writes the merged envelope, with every edit so far.
     cancelScheduledSync();
   }
 
   async function runSync(): Promise<void> {
-    const result = await synchroniseEnvelope(syncStore, { getEnvelope, mergeRemoteEnvelope });
-    if (result === 'synced') dispatch(updateDeviceState({ hasReadSyncStore: true }));
+    const storeResult = await synchroniseEnvelope(syncStore, { getEnvelope, mergeRemoteEnvelope });
+    const result =
+      storeResult === 'synced' && getEnvelope() === overQuotaEnvelope
+        ? 'quotaExceeded'
+        : storeResult;
     // Offline, iCloud accepts a write locally and uploads it later.
     const isDelivered =
       result === 'synced' && (getState().session.isOnline || syncStore.mode === 'backup');
@@ -64,12 +66,11 @@ export function startSync(
 
   function handleRemoteChange(reason: SyncChangeReason): void {
     if (reason === 'quotaExceeded') {
+      overQuotaEnvelope = getEnvelope();
       dispatch(updateSession({ syncStatus: reason }));
       return;
     }
     if (reason === 'accountChange') dispatch(updateDeviceState({ lastSyncedAt: null }));
-    // Until its initial download, iCloud answers every read with the device's own data.
-    if (reason === 'initialDownload') dispatch(updateDeviceState({ hasReadSyncStore: false }));
     requestSync();
   }
 

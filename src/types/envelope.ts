@@ -45,6 +45,8 @@ export const envelopeSchema = z.object({
   groupMembers: z.prefault(z.array(groupMemberSchema), []),
   tombstones: z.prefault(z.array(tombstoneSchema), []),
   settings: settingsSchema,
+  /** The time of the first edit, or 0. Envelopes that have been merged share the earliest one. */
+  createdAt: z.prefault(z.number(), 0),
   updatedAt: z.number(),
 });
 

@@ -1,7 +1,6 @@
 import type { SyncEnvelope } from './envelope';
 
-export type SyncChangeReason =
-  'remoteChange' | 'initialDownload' | 'accountChange' | 'quotaExceeded';
+export type SyncChangeReason = 'remoteChange' | 'accountChange' | 'quotaExceeded';
 
 export interface SyncStore {
   /** `live` updates other devices in use. `backup` only restores on a new installation. */

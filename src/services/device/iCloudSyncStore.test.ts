@@ -67,7 +67,7 @@ it('rejects a write when signed out', async () => {
 
 it.each([
   ['server_change', 'remoteChange'],
-  ['initial_sync', 'initialDownload'],
+  ['initial_sync', 'remoteChange'],
   ['account_change', 'accountChange'],
   ['quota_violation', 'quotaExceeded'],
 ])('reports %s as %s', (reason, expectedReason) => {

@@ -10,7 +10,7 @@ const ENVELOPE_KEY = 'syncEnvelope';
 
 const CHANGE_REASONS: Record<CloudKVChangeReason, SyncChangeReason> = {
   server_change: 'remoteChange',
-  initial_sync: 'initialDownload',
+  initial_sync: 'remoteChange',
   account_change: 'accountChange',
   quota_violation: 'quotaExceeded',
 };

@@ -23,9 +23,13 @@ export interface RecordAccessor<SyncRecord> {
   getTimestamp: (record: SyncRecord) => number;
 }
 
+export function getSubscriptionKey(name: string): string {
+  return `subscription:${name}`;
+}
+
 const ACCESSORS: { [Name in CollectionName]: RecordAccessor<RecordTypes[Name]> } = {
   subscriptions: {
-    getKey: ({ name }) => `subscription:${name}`,
+    getKey: ({ name }) => getSubscriptionKey(name),
     getTimestamp: ({ addedAt }) => addedAt,
   },
   mutes: { getKey: ({ id }) => `mute:${id}`, getTimestamp: ({ createdAt }) => createdAt },

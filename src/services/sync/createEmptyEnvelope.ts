@@ -11,6 +11,7 @@ export function createEmptyEnvelope(): SyncEnvelope {
     groupMembers: [],
     tombstones: [],
     settings: { ...DEFAULT_SETTINGS, tapAction: { ...DEFAULT_SETTINGS.tapAction } },
+    createdAt: 0,
     updatedAt: 0,
   };
 }

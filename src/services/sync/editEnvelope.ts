@@ -42,6 +42,7 @@ export function editEnvelope(
     settings: settings
       ? { ...envelope.settings, ...settings, updatedAt: timestamp }
       : envelope.settings,
+    createdAt: envelope.createdAt || timestamp,
     updatedAt: timestamp,
   };
   return mergeEnvelopes(envelope, change, now);

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import {
   createEnvelope,
   createMuteRule,
@@ -5,7 +6,6 @@ import {
 } from '../../../test/support/factories';
 import { mergeEnvelopes } from './mergeEnvelopes';
 
-const DAY_MS = 86_400_000;
 const createFollowed = (addedAt: number) =>
   createEnvelope({ subscriptions: [createSubscription('aww', addedAt)] });
 const createUnfollowed = (deletedAt: number) =>
@@ -39,7 +39,7 @@ it.each([
   [31, 0],
 ])('after %i days, leaves a tombstone count of %i', (ageDays, expectedCount) => {
   expect(
-    mergeEnvelopes(createEnvelope(), createUnfollowed(0), ageDays * DAY_MS).tombstones,
+    mergeEnvelopes(createEnvelope(), createUnfollowed(0), ageDays * millisecondsInDay).tombstones,
   ).toHaveLength(expectedCount);
 });
 

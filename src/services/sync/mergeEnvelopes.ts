@@ -1,8 +1,10 @@
 import stringifyCanonically from 'fast-json-stable-stringify';
 import { TOMBSTONE_LIFETIME_MS } from '../../constants/limits';
 import { ENVELOPE_VERSION, type SyncEnvelope, type Tombstone } from '../../types/envelope';
+import type { Settings } from '../../types/settings';
 import { compareCodeUnits } from '../../utils/text';
 import { combineCollections, type RecordAccessor } from './collections';
+import { inheritCustomSettings } from './inheritCustomSettings';
 
 const TOMBSTONE_ACCESSOR: RecordAccessor<Tombstone> = {
   getKey: ({ key }) => key,
@@ -36,6 +38,18 @@ function indexNewestRecords<SyncRecord>(
 }
 
 /**
+ * One change on a new installation makes all its settings the newer ones. Its defaults therefore
+ * do not count when two envelopes meet for the first time.
+ */
+function mergeSettings(local: SyncEnvelope, remote: SyncEnvelope): Settings {
+  const newer = selectNewer(local.settings, remote.settings, ({ updatedAt }) => updatedAt);
+  const older = newer === local.settings ? remote.settings : local.settings;
+  const isFirstMerge =
+    local.createdAt > 0 && remote.createdAt > 0 && local.createdAt !== remote.createdAt;
+  return isFirstMerge ? inheritCustomSettings(newer, older) : newer;
+}
+
+/**
  * Merges by key: the newest record or tombstone wins, and the newer settings win. The result is
  * the same for either argument order. An expired tombstone is applied once more, then dropped.
  */
@@ -66,7 +80,8 @@ export function mergeEnvelopes(
     tombstones: [...tombstonesByKey.values()].filter(
       ({ deletedAt }) => now - deletedAt <= TOMBSTONE_LIFETIME_MS,
     ),
-    settings: selectNewer(local.settings, remote.settings, ({ updatedAt }) => updatedAt),
+    settings: mergeSettings(local, remote),
+    createdAt: Math.min(local.createdAt || remote.createdAt, remote.createdAt || local.createdAt),
     updatedAt: Math.max(local.updatedAt, remote.updatedAt),
   };
 }

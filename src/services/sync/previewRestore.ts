@@ -1,5 +1,6 @@
 import type { SyncEnvelope } from '../../types/envelope';
 import { COLLECTION_NAMES, getRecordKeys, type CollectionName } from './collections';
+import { haveEqualValues } from './inheritCustomSettings';
 import { mergeEnvelopes } from './mergeEnvelopes';
 
 interface RestorePreview {
@@ -27,6 +28,6 @@ export function previewRestore(local: SyncEnvelope, backup: SyncEnvelope): Resto
   });
   return {
     changes: changes.filter(({ addedCount, removedCount }) => addedCount + removedCount > 0),
-    replacesSettings: merged.settings !== local.settings,
+    replacesSettings: !haveEqualValues(merged.settings, local.settings),
   };
 }
