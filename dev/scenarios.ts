@@ -1,11 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { SummaryError } from '../src/services/summaries/SummaryError';
 import type { AppServices } from '../src/types/services';
+import { waitForMs } from '../src/utils/waitForMs';
 import type { RequestHandler } from './fakes/createFakeHttpAdapter';
 import { createFakeSummariser } from './fakes/createFakeSummariser';
 import { createFakeCloud, createFakeSyncStore } from './fakes/createFakeSyncStore';
 import type { InitialData } from './fakes/createStoredValues';
-import { waitForMs } from './fakes/waitForMs';
 
 interface Scenario {
   /** Defaults to `POPULATED_DATA`. */
@@ -65,7 +65,7 @@ function createFailingSummariser(kind: 'failed' | 'refused'): AppServices['summa
 const rejectCall = (): Promise<never> =>
   Promise.reject(new Error('The scenario rejects this call'));
 
-/** Selected by the URL parameter `scenario`. Each starts afresh on every load. */
+/** Selected by the URL parameter `scenario`. Its state is reset on every load. */
 export const SCENARIOS: Record<string, Scenario> = {
   fresh: { data: {} },
   populated: {},
@@ -76,7 +76,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   },
   offline: { isOffline: true },
   'rate-limited': {
-    wrapForum: () => () => ({ status: 429, body: { error: 429 }, headers: { 'retry-after': '2' } }),
+    wrapForum: () => () => ({ status: 429, body: { error: 429 }, headers: { 'retry-after': '5' } }),
   },
   'server-error': { wrapForum: () => () => ({ status: 500, body: { error: 500 } }) },
   // Any well-formed client ID gets access.

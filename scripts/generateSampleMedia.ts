@@ -15,7 +15,7 @@ import { NEWS_PICTURES } from './sampleMedia/news';
 import { OCEAN_PICTURES } from './sampleMedia/ocean';
 import { PENDULUM_ANIMATION } from './sampleMedia/pendulums';
 import { MOON_ANIMATION, SPACE_PICTURES } from './sampleMedia/space';
-import { FONT_FAMILY, type Picture } from './sampleMedia/svg';
+import { FONT_FAMILY, type SvgImage } from './sampleMedia/svg';
 import { writeMediaIndex } from './sampleMedia/writeMediaIndex';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../dev/sampleForum/media');
@@ -50,9 +50,9 @@ async function registerFont(): Promise<void> {
 }
 
 async function generateSampleMedia(): Promise<void> {
-  const picturesByFileName = new Map<string, Picture>();
+  const picturesByFileName = new Map<string, SvgImage>();
 
-  async function writeStill(baseName: string, picture: Picture): Promise<void> {
+  async function writeStill(baseName: string, picture: SvgImage): Promise<void> {
     const fileName = `${baseName}.webp`;
     await writeWebp(picture, path.join(OUTPUT_DIRECTORY, fileName));
     picturesByFileName.set(fileName, picture);

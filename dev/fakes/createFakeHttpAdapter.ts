@@ -30,9 +30,9 @@ function encodeBody(body: unknown): { bytes: Uint8Array; contentType: string } {
 }
 
 function waitForAbort({ signal }: InternalAxiosRequestConfig): Promise<FakeResult> {
-  return new Promise((resolve) =>
-    signal?.addEventListener?.('abort', () => resolve('networkError')),
-  );
+  return new Promise((resolve) => {
+    signal?.addEventListener?.('abort', () => resolve('networkError'));
+  });
 }
 
 /** Creates an axios adapter that answers from `handleRequest`, as the XHR adapter would. */

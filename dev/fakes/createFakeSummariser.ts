@@ -1,6 +1,6 @@
 import { Unavailable } from '../../src/services/summaries/SummaryError';
 import type { ModelAvailability, Summariser } from '../../src/types/summariser';
-import { waitForMs } from './waitForMs';
+import { waitForMs } from '../../src/utils/waitForMs';
 
 const BULLET_COUNT = 4;
 const MIN_PARAGRAPH_LENGTH = 80;

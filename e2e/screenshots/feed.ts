@@ -1,7 +1,9 @@
+import { LINK_POST_TITLE } from '../../test/support/sampleContent';
 import { openFirstPostMenu } from '../support/actions';
 import { defineScreenshot } from '../support/defineScreenshot';
 import {
   goOffline,
+  openRedditPath,
   openSetting,
   scrollListToText,
   tapButton,
@@ -10,10 +12,9 @@ import {
   waitForText,
 } from '../support/steps';
 
-const FIRST_TITLE = 'A replanted seagrass meadow';
 const scenario = 'returning';
 
-defineScreenshot('feed', { expectedText: FIRST_TITLE });
+defineScreenshot('feed', { expectedText: LINK_POST_TITLE });
 defineScreenshot(
   'feed-scrolled',
   { expectedText: 'pencil notes' },
@@ -22,7 +23,7 @@ defineScreenshot(
 defineScreenshot('feed-top', { scenario, expectedText: 'This week' }, tapTab('Top'));
 defineScreenshot(
   'feed-compact',
-  { scenario, expectedText: FIRST_TITLE },
+  { scenario, expectedText: LINK_POST_TITLE },
   openSetting(/^Layout and text size/),
   tapText(/^Compact$/),
   tapButton('Back'),
@@ -33,7 +34,7 @@ defineScreenshot('feed-loading', { scenario: 'slow', expectedText: 'Hot' });
 defineScreenshot(
   'feed-offline-banner',
   { expectedText: 'Offline' },
-  waitForText(FIRST_TITLE),
+  waitForText(LINK_POST_TITLE),
   goOffline,
 );
 defineScreenshot('feed-offline', { scenario: 'offline', expectedText: "You're offline" });
@@ -80,3 +81,18 @@ defineScreenshot(
 );
 defineScreenshot('feed-saved', { scenario, expectedText: 'Ardle Ridge' }, tapButton('Saved'));
 defineScreenshot('feed-saved-empty', { expectedText: 'Nothing saved yet' }, tapButton('Saved'));
+
+defineScreenshot('feed-rate-limit-notice', {
+  scenario: 'rate-limited',
+  expectedText: 'Trying again at',
+});
+defineScreenshot(
+  'feed-new-posts',
+  { expectedText: 'New posts' },
+  scrollListToText('Ardle Ridge'),
+  openRedditPath('/r/news'),
+  tapButton('Unfollow news'),
+  tapButton('Back'),
+  tapButton('Back'),
+  tapTab('Feed'),
+);

@@ -1,3 +1,4 @@
+import { LINK_POST_TITLE } from '../../test/support/sampleContent';
 import { defineScreenshot } from '../support/defineScreenshot';
 import {
   fillField,
@@ -11,8 +12,7 @@ import {
   waitForText,
 } from '../support/steps';
 
-const FIRST_TITLE = 'A replanted seagrass meadow';
-const openThread = tapText(FIRST_TITLE);
+const openThread = tapText(LINK_POST_TITLE);
 const openComposer = [
   openThread,
   openCommentMenu('Thank you for noticing'),
@@ -30,7 +30,7 @@ defineScreenshot('post-loading', { scenario: 'slow', expectedText }, openThread)
 defineScreenshot(
   'post-offline',
   { expectedText: "You're offline" },
-  waitForText(FIRST_TITLE),
+  waitForText(LINK_POST_TITLE),
   goOffline,
   openThread,
 );
@@ -123,4 +123,12 @@ defineScreenshot(
   'share-image-error',
   { scenario: 'device-errors', expectedText: "Couldn't create the image" },
   ...openComposer,
+);
+
+defineScreenshot(
+  'thread-muted',
+  { expectedText: 'Muted comment' },
+  openThread,
+  openCommentMenu('Thank you for noticing'),
+  tapButton('Mute author'),
 );

@@ -7,11 +7,11 @@ interface Point {
 
 const STEP_COUNT = 12;
 const LONG_PRESS_MS = 800;
-/** A finger that rests before it lifts starts no fling, whose end would swallow the next tap. */
+/** A touch that ends without velocity starts no fling, during which Chromium suppresses a tap. */
 const FLING_PREVENTION_MS = 200;
 
-/** Moves one finger along each path, in the same touch. */
-async function moveFingers(
+/** Moves one touch point along each path simultaneously. */
+async function dispatchTouchPaths(
   page: Page,
   paths: [Point, Point][],
   holdMs = 0,
@@ -49,12 +49,12 @@ async function getCentre(locator: Locator): Promise<Point> {
 }
 
 export function swipeBetween(page: Page, start: Point, end: Point) {
-  return moveFingers(page, [[start, end]]);
+  return dispatchTouchPaths(page, [[start, end]]);
 }
 
 export async function swipeLeft(locator: Locator) {
   const { x, y } = await getCentre(locator);
-  await moveFingers(
+  await dispatchTouchPaths(
     locator.page(),
     [
       [
@@ -68,12 +68,12 @@ export async function swipeLeft(locator: Locator) {
 
 export async function pressAndHold(locator: Locator) {
   const centre = await getCentre(locator);
-  // Lifting the finger would click the sheet that has opened under it.
-  await moveFingers(locator.page(), [[centre, centre]], LONG_PRESS_MS, 'touchCancel');
+  // A `touchEnd` would click the sheet that has opened under it.
+  await dispatchTouchPaths(locator.page(), [[centre, centre]], LONG_PRESS_MS, 'touchCancel');
 }
 
 export function pinchOut(page: Page, { x, y }: Point) {
-  return moveFingers(page, [
+  return dispatchTouchPaths(page, [
     [
       { x: x - 40, y },
       { x: x - 140, y },

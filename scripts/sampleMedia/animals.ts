@@ -10,7 +10,7 @@ import {
 } from './scenery';
 import {
   applyClip,
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -24,13 +24,13 @@ import {
   getCyclicColor,
   strokePath,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 const INK = '#2b2230';
 const CREAM = '#fff4e0';
 
-function drawSleepingFox(): Picture {
+function drawSleepingFox(): SvgImage {
   const getRandom = createRandom(4);
   const head = drawMirrored([
     fillPath('M30-84Q76-170 128-186Q152-110 122-30Z', '#e8772e'),
@@ -39,7 +39,7 @@ function drawSleepingFox(): Picture {
     fillPath('M-1-100C80-100 128-56 146 10C80-6 36 50 20 128H-1Z', '#f28a3a'),
     strokePath('M52 44q26 16 48-8', INK, 7),
   ]);
-  return createPicture(1000, 1000, [
+  return createSvgImage(1000, 1000, [
     drawGradient(0, 0, 1000, 1000, ['#2f6358', '#1b423f']),
     drawGlow(500, 480, 520, '#c9d98a'),
     drawSeries(11, (index) =>
@@ -84,7 +84,7 @@ function drawSleepingFox(): Picture {
   ]);
 }
 
-function drawDogRaincoat(): Picture {
+function drawDogRaincoat(): SvgImage {
   const getRandom = createRandom(8);
   const fur = '#c9854a';
   const head = [
@@ -106,7 +106,7 @@ function drawDogRaincoat(): Picture {
     fillPath('M-116-90C-110-220 110-220 116-90Z', '#ffcb32'),
     fillPath('M-196-48Q-150-126 0-126Q150-126 196-48Q0-92-196-48', '#f0ac1c'),
   ];
-  return createPicture(1000, 1000, [
+  return createSvgImage(1000, 1000, [
     drawGradient(0, 0, 1000, 780, ['#5f8fae', '#a9c9d4']),
     drawCloud(170, 190, 1.4, '#ffffff38'),
     drawCloud(850, 280, 1.2, '#ffffff38'),
@@ -144,12 +144,12 @@ function drawDogRaincoat(): Picture {
   ]);
 }
 
-function drawOwlBox(): Picture {
+function drawOwlBox(): SvgImage {
   const getRandom = createRandom(5);
   const face =
     'M0-62C40-118 122-84 116-4C110 66 50 108 0 124C-50 108-110 66-116-4C-122-84-40-118 0-62Z';
   const opening = drawCircle(500, 520, 178, '#241a22');
-  return createPicture(1000, 1000, [
+  return createSvgImage(1000, 1000, [
     drawGradient(0, 0, 1000, 1000, ['#2c3470', '#8a6aa3', '#f6b489']),
     drawStars(1000, 480, 70),
     drawCircle(880, 600, 50, '#fff3d6'),
@@ -199,7 +199,7 @@ function drawOwlBox(): Picture {
   ]);
 }
 
-function drawBumblebee(): Picture {
+function drawBumblebee(): SvgImage {
   const getRandom = createRandom(3);
   const drawFur = (x: number, radius: number, color: string): Markup =>
     drawAt(x, 0, [
@@ -248,7 +248,7 @@ function drawBumblebee(): Picture {
       ),
     ),
   ];
-  return createPicture(1200, 675, [
+  return createSvgImage(1200, 675, [
     drawGradient(0, 0, 1200, 675, ['#9fd6e0', '#f4f3cd']),
     drawCloud(1000, 150, 1),
     drawCloud(180, 120, 0.7),

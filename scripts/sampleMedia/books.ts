@@ -2,7 +2,7 @@ import { createRandom } from './createRandom';
 import { drawBooks, drawForest, drawMug, drawPottedPlant, drawSprig } from './scenery';
 import {
   applyOpacity,
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -15,7 +15,7 @@ import {
   fillPath,
   strokePath,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 function drawShopWindow(x: number): Markup {
@@ -26,9 +26,9 @@ function drawShopWindow(x: number): Markup {
   ];
 }
 
-function drawBookshop(): Picture {
+function drawBookshop(): SvgImage {
   const getRandom = createRandom(11);
-  return createPicture(1200, 675, [
+  return createSvgImage(1200, 675, [
     drawGradient(0, 0, 1200, 600, ['#161e4a', '#41508f']),
     fillPath('M0 210L120 110L250 210V600H0ZM950 250L1090 140L1200 230V600H950Z', '#262d5c'),
     strokePath('M0 210L120 110L250 210M950 250L1090 140L1200 230', '#d5dcf2', 12),
@@ -76,7 +76,7 @@ function drawBookStack(x: number, baseY: number): Markup {
   );
 }
 
-function drawBookshelves(): Picture {
+function drawBookshelves(): SvgImage {
   const alcovePath = 'M130 1000V260Q130 50 500 50Q870 50 870 260V1000';
   const clock = [
     drawCircle(0, -52, 50, '#eeb04a'),
@@ -89,7 +89,7 @@ function drawBookshelves(): Picture {
     drawRect(-4, -84, 8, 24, '#eeb04a'),
     fillPath('M-34-150H34L58-80H-58Z', '#ffe9b0'),
   ];
-  return createPicture(1000, 1000, [
+  return createSvgImage(1000, 1000, [
     drawRect(0, 0, 1000, 1000, '#ecd9c0'),
     fillPath(alcovePath, '#21494d'),
     drawBooks(250, 280, 290, 140),
@@ -114,17 +114,17 @@ function drawBookshelves(): Picture {
   ]);
 }
 
-function drawIslandMap(): Picture {
-  const ink = '#5a4030';
+function drawIslandMap(): SvgImage {
+  const inkColor = '#5a4030';
   const getRandom = createRandom(13);
   const coast =
     'M220 420C170 330 270 270 350 280C380 180 520 150 600 200C680 230 720 170 810 170C900 120 1010 170 960 260C920 310 860 320 900 400C960 490 860 570 770 560C700 550 690 480 630 520C590 560 640 640 520 660C420 670 400 600 320 600C210 600 170 510 220 420Z';
   const mountain = [
     fillPath('M-56 0L0-86L56 0Z', '#d9c08c'),
     fillPath('M0-86L56 0H8L-4-40Z', '#a98c62'),
-    strokePath('M-56 0L0-86L56 0', ink, 4),
+    strokePath('M-56 0L0-86L56 0', inkColor, 4),
   ];
-  return createPicture(1200, 800, [
+  return createSvgImage(1200, 800, [
     drawRect(0, 0, 1200, 800, '#f3e4c0'),
     drawRect(30, 30, 1140, 740, '#9cc5bf'),
     drawSeries(50, () =>
@@ -137,7 +137,7 @@ function drawIslandMap(): Picture {
     strokePath(coast, '#b0d2c8', 84),
     strokePath(coast, '#c9e0d0', 40),
     fillPath(coast, '#f3e4c0'),
-    strokePath(coast, ink, 5),
+    strokePath(coast, inkColor, 5),
     drawAt(520, 320, mountain, 1.2),
     drawAt(440, 350, mountain, 0.85),
     drawAt(610, 336, mountain, 0.8),
@@ -148,23 +148,26 @@ function drawIslandMap(): Picture {
     strokePath('M690 376l36 36m0-36l-36 36', '#c4473a', 10),
     drawAt(290, 510, [
       drawRect(-36, -42, 72, 44, '#fffaf0'),
-      strokePath('M-36-42V2H36V-42', ink, 3),
+      strokePath('M-36-42V2H36V-42', inkColor, 3),
       fillPath('M-46-40L-26-72H26L46-40Z', '#c4473a'),
-      drawRect(-8, -26, 16, 28, ink),
+      drawRect(-8, -26, 16, 28, inkColor),
     ]),
     drawAt(900, 250, [
       fillPath('M0-122L170-160V-90ZM0-122L-170-160V-90Z', '#fff3b8b0'),
       fillPath('M-24 0L-14-110H14L24 0Z', '#fffaf0'),
       fillPath('M-20-40L-17-72H17L20-40ZM-20-132L0-154L20-132Z', '#c4473a'),
-      strokePath('M-24 0L-14-110H14L24 0ZM-12-110v-22h24v22', ink, 3),
+      strokePath('M-24 0L-14-110H14L24 0ZM-12-110v-22h24v22', inkColor, 3),
     ]),
     drawAt(1040, 650, [
       drawAt(0, 0, drawRadial(4, fillPath('M0-52L12 0H-12Z', '#f3e4c0')), 1, 45),
-      drawRadial(4, [fillPath('M0-80L14-14L0 0Z', ink), fillPath('M0-80L-14-14L0 0Z', '#fffaf0')]),
-      drawText(-10, -90, 'N', 28, ink),
+      drawRadial(4, [
+        fillPath('M0-80L14-14L0 0Z', inkColor),
+        fillPath('M0-80L-14-14L0 0Z', '#fffaf0'),
+      ]),
+      drawText(-10, -90, 'N', 28, inkColor),
     ]),
-    drawText(70, 100, 'THE ISLE OF LANTERNS', 38, ink),
-    strokePath('M30 30H1170V770H30Z', ink, 5),
+    drawText(70, 100, 'THE ISLE OF LANTERNS', 38, inkColor),
+    strokePath('M30 30H1170V770H30Z', inkColor, 5),
   ]);
 }
 

@@ -1,7 +1,7 @@
 import { drawCloud, drawPottedPlant } from './scenery';
 import {
   applyClip,
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -14,7 +14,7 @@ import {
   strokePath,
   type Animation,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 interface Coat {
@@ -95,7 +95,7 @@ function drawSittingCat(coat: Coat, headDegrees: number, eyeOpenness = 1): Marku
   ];
 }
 
-function drawCatWindowsill(): Picture {
+function drawCatWindowsill(): SvgImage {
   const houses = drawSeries(5, (index) =>
     drawAt(180 + index * 172, 400 + (index % 2) * 36, [
       drawRect(116, -84, 22, 60, '#c99a8c'),
@@ -122,7 +122,7 @@ function drawCatWindowsill(): Picture {
     ),
     drawRect(508, 508, 100, 26, '#f2c14e', 13),
   ];
-  return createPicture(1200, 900, [
+  return createSvgImage(1200, 900, [
     drawRect(0, 0, 1200, 900, '#2f6569'),
     drawRect(156, 36, 888, 740, '#fffaf0', 8),
     applyClip(drawRect(184, 64, 832, 690, '#000'), [
@@ -141,7 +141,7 @@ function drawCatWindowsill(): Picture {
   ]);
 }
 
-function drawPortrait(wallColor: string, floorColor: string, subject: Markup): Picture {
+function drawPortrait(wallColor: string, floorColor: string, subject: Markup): SvgImage {
   const bunting = drawSeries(9, (index) =>
     drawAt(
       index * 100,
@@ -151,7 +151,7 @@ function drawPortrait(wallColor: string, floorColor: string, subject: Markup): P
       (4 - index) * 4.5,
     ),
   );
-  return createPicture(800, 800, [
+  return createSvgImage(800, 800, [
     drawRect(0, 0, 800, 800, wallColor),
     drawCircle(400, 450, 290, '#ffffff38'),
     strokePath('M0 20Q400 148 800 20', '#fffaf0', 4),
@@ -162,7 +162,7 @@ function drawPortrait(wallColor: string, floorColor: string, subject: Markup): P
   ]);
 }
 
-function drawPepper(): Picture {
+function drawPepper(): SvgImage {
   const yarn = drawAt(-290, -40, [
     strokePath('M20 50Q120 90 220 70', '#d9493a', 6),
     drawCircle(0, 0, 60, '#d9493a'),
@@ -175,7 +175,7 @@ function drawPepper(): Picture {
   return drawPortrait('#f7cd6b', '#e3a948', [drawSittingCat(GREY_COAT, 11), yarn]);
 }
 
-function drawDomino(): Picture {
+function drawDomino(): SvgImage {
   const bowTie = drawAt(
     8,
     -240,
@@ -186,7 +186,7 @@ function drawDomino(): Picture {
   return drawPortrait('#f5b5ae', '#e2918d', [drawSittingCat(TUXEDO_COAT, -8), bowTie]);
 }
 
-function drawCrumpetFrame(progress: number): Picture {
+function drawCrumpetFrame(progress: number): SvgImage {
   const eyeOpenness = Math.min(1, Math.max(0, Math.abs(progress - 0.6) * 7 - 0.7));
   return drawPortrait('#8fc9c0', '#66aaa5', drawSittingCat(CREAM_COAT, 4, eyeOpenness));
 }

@@ -1,7 +1,7 @@
 import { createRandom } from './createRandom';
 import { drawBooks, drawMug, drawPottedPlant, drawSprig } from './scenery';
 import {
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawGlow,
@@ -13,10 +13,10 @@ import {
   getCyclicColor,
   strokePath,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
-function drawDesk(): Picture {
+function drawDesk(): SvgImage {
   const getRandom = createRandom(15);
   const codeLines = [0, 1, 2, 2, 3, 3, 2, 1, 1, 0].map((indentLevel, lineIndex) =>
     drawAt(330, 122 + lineIndex * 30, [
@@ -45,7 +45,7 @@ function drawDesk(): Picture {
     drawCircle(-35, -83, 4.5, '#2b2230'),
     fillPath('M32-32Q0-42-12-24Q12-4 32-32', '#eeb022'),
   ];
-  return createPicture(1200, 675, [
+  return createSvgImage(1200, 675, [
     drawRect(0, 0, 1200, 675, '#6673c4'),
     drawGlow(600, 280, 560, '#c9d2ff'),
     drawRect(0, 560, 1200, 115, '#e6b47c'),
@@ -72,14 +72,14 @@ function drawDesk(): Picture {
   ]);
 }
 
-function drawKeyboard(): Picture {
+function drawKeyboard(): SvgImage {
   const drawKey = (x: number, y: number, color: string): Markup => [
     drawRect(x, y, 62, 62, color, 11),
     drawRect(x, y, 62, 62, '#00000028', 11),
     drawRect(x + 6, y + 3, 50, 48, color, 9),
   ];
   const casePath = 'M90-150L290-176L520-134V120H320L250 216L60 230Z';
-  const half = drawAt(
+  const halfMarkup = drawAt(
     10,
     20,
     [
@@ -102,11 +102,11 @@ function drawKeyboard(): Picture {
     0.94,
     -9,
   );
-  return createPicture(1200, 800, [
+  return createSvgImage(1200, 800, [
     drawRect(0, 0, 1200, 800, '#f0dcc0'),
     drawRect(30, 110, 1140, 600, '#2f6a70', 36),
     strokePath('M490 290C470 130 600 130 620 190S560 240 580 186S730 130 710 290', '#e9705c', 10),
-    drawAt(600, 420, drawMirrored(half)),
+    drawAt(600, 420, drawMirrored(halfMarkup)),
     drawSprig(1210, 20, 280, -100, '#40916c'),
     drawAt(
       160,
@@ -122,7 +122,7 @@ function drawKeyboard(): Picture {
   ]);
 }
 
-function drawLatencyChart(): Picture {
+function drawLatencyChart(): SvgImage {
   const getRandom = createRandom(16);
   const points = Array.from({ length: 71 }, (_, index) => {
     const latencyMs =
@@ -130,7 +130,7 @@ function drawLatencyChart(): Picture {
     return `${110 + index * 10.5} ${420 - latencyMs * 0.13}`;
   });
   const linePath = `M${points.join('L')}`;
-  return createPicture(900, 500, [
+  return createSvgImage(900, 500, [
     drawRect(0, 0, 900, 500, '#1b2040'),
     drawText(44, 68, 'Order history, 99th percentile', 32, '#fff'),
     ['0 s', '1 s', '2 s'].map((label, index) => [

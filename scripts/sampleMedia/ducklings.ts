@@ -1,7 +1,7 @@
 import { createRandom } from './createRandom';
 import { drawCloud, drawLeaf } from './scenery';
 import {
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -13,7 +13,7 @@ import {
   strokePath,
   type Animation,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 const WIDTH = 960;
@@ -49,7 +49,7 @@ function drawScrolling(progress: number, tile: Markup): Markup {
   return [drawAt(-progress * WIDTH, 0, tile), drawAt((1 - progress) * WIDTH, 0, tile)];
 }
 
-function drawDucklingsFrame(progress: number): Picture {
+function drawDucklingsFrame(progress: number): SvgImage {
   const getRandom = createRandom(7);
   const getWave = (cycleCount: number, phase: number): number =>
     Math.sin(progress * cycleCount * FULL_TURN_RADIANS + phase);
@@ -83,7 +83,7 @@ function drawDucklingsFrame(progress: number): Picture {
   // The last duckling falls behind for 80% of the loop, then catches up.
   const lagFraction = progress < 0.8 ? progress / 0.8 : (1 - progress) / 0.2;
   const lagDistance = 75 * (1 - Math.cos(lagFraction * Math.PI));
-  return createPicture(WIDTH, HEIGHT, [
+  return createSvgImage(WIDTH, HEIGHT, [
     drawRect(0, 0, WIDTH, 200, '#d5eef0'),
     drawCloud(760, 70, 0.6),
     drawSeries(9, (index) => drawCircle(index * 125, 190, getRandom(70, 125), '#a9d3a0')),

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
-import type { Animation, Picture } from './svg';
+import type { Animation, SvgImage } from './svg';
 
 const GIF_FILTER =
   'split[frames][copy];[copy]palettegen=max_colors=48[palette];[frames][palette]paletteuse=dither=none';
@@ -20,7 +20,7 @@ async function encodeAnimation(animation: Animation, outputArguments: string[]):
   execFileSync('ffmpeg', [...inputArguments, ...outputArguments], { input: Buffer.concat(frames) });
 }
 
-export async function writeWebp(picture: Picture, filePath: string): Promise<void> {
+export async function writeWebp(picture: SvgImage, filePath: string): Promise<void> {
   await sharp(Buffer.from(picture.svg))
     .webp({ quality: 86, smartSubsample: true })
     .toFile(filePath);

@@ -2,7 +2,7 @@ import { createRandom } from './createRandom';
 import { drawLeaf, drawSprig } from './scenery';
 import {
   applyClip,
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -12,7 +12,7 @@ import {
   fillPath,
   strokePath,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 /** Distributes `count` items evenly over a disc, on a sunflower spiral rotated by `phase`. */
@@ -41,7 +41,7 @@ function drawGingham(size: number, color: string): Markup {
   ];
 }
 
-function drawShakshuka(): Picture {
+function drawShakshuka(): SvgImage {
   const egg = [
     fillPath('M-84-10C-96-70-30-92 14-80S100-50 88 10S40 92-14 82S-76 40-84-10', '#fffaf0'),
     drawCircle(3, 5, 39, '#e8d9bd'),
@@ -57,7 +57,7 @@ function drawShakshuka(): Picture {
     ),
   ];
   const herb = drawRadial(3, drawLeaf(0, 0, 20, 0, '#3f8f45'));
-  return createPicture(1200, 900, [
+  return createSvgImage(1200, 900, [
     drawRect(0, 0, 1200, 900, '#3c7f88'),
     drawSeries(6, (index) => drawRect(0, index * 160 + 60, 1200, 4, '#316d76')),
     drawAt(170, 150, drawGingham(640, '#e9a23b60'), 1, 14),
@@ -87,7 +87,7 @@ function drawShakshuka(): Picture {
   ]);
 }
 
-function drawLemonTart(): Picture {
+function drawLemonTart(): SvgImage {
   const lemonSlice = [
     drawCircle(0, 0, 62, '#f0b40f'),
     drawCircle(0, 0, 55, '#fffbe2'),
@@ -112,7 +112,7 @@ function drawLemonTart(): Picture {
     drawCircle(0, 0, 274, '#f2bf2c'),
     drawCircle(0, 0, 264, '#ffdc55'),
   ];
-  return createPicture(1000, 1000, [
+  return createSvgImage(1000, 1000, [
     drawGingham(1040, '#5f8fcb58'),
     drawAt(490, 490, [
       drawCircle(12, 18, 392, '#1f355a30'),
@@ -160,7 +160,7 @@ function drawTomato(x: number, y: number, radius: number, color: string): Markup
   );
 }
 
-function drawTomatoes(): Picture {
+function drawTomatoes(): SvgImage {
   const tomatoes: Parameters<typeof drawTomato>[] = [
     [310, 290, 128, '#dc3a2a'],
     [560, 240, 98, '#f6b42c'],
@@ -174,7 +174,7 @@ function drawTomatoes(): Picture {
     [180, 430, 32, '#ffd84d'],
     [180, 650, 30, '#dc3a2a'],
   ];
-  return createPicture(1200, 800, [
+  return createSvgImage(1200, 800, [
     drawRect(0, 0, 1200, 800, '#28565a'),
     drawSprig(40, 260, 330, 20, '#3f8064'),
     drawSprig(1180, 820, 380, -14, '#3f8064'),

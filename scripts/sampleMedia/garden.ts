@@ -1,7 +1,7 @@
 import { createRandom } from './createRandom';
 import { drawCloud, drawDaisy, drawSprig, drawTulip } from './scenery';
 import {
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -12,7 +12,7 @@ import {
   getCyclicColor,
   strokePath,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 function drawFence(topY: number, color: string): Markup {
@@ -24,9 +24,9 @@ function drawFence(topY: number, color: string): Markup {
   ];
 }
 
-function drawCarrot(): Picture {
+function drawCarrot(): SvgImage {
   const getRandom = createRandom(12);
-  return createPicture(1000, 1000, [
+  return createSvgImage(1000, 1000, [
     drawGradient(0, 0, 1000, 860, ['#a9dbe4', '#f4f3cd']),
     drawCloud(170, 200, 0.9),
     drawCloud(850, 140, 0.7),
@@ -67,10 +67,10 @@ function drawCarrot(): Picture {
   ]);
 }
 
-function drawTulips(): Picture {
+function drawTulips(): SvgImage {
   const getRandom = createRandom(10);
   const colors = ['#e5433a', '#f9c23c', '#f48fa8', '#8a4fa8', '#f58a3c', '#fff1dc', '#d6336c'];
-  return createPicture(1200, 800, [
+  return createSvgImage(1200, 800, [
     drawGradient(0, 0, 1200, 600, ['#7cc3e6', '#d9f0ee']),
     drawCloud(240, 130, 1),
     drawCloud(930, 100, 0.7),

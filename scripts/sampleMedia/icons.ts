@@ -1,5 +1,5 @@
 import {
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -9,20 +9,20 @@ import {
   fillPath,
   strokePath,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 const WHITE = '#fffaf0';
 const GOLD = '#ffd166';
 
-function drawIcon(backgroundColor: string, symbol: Markup): Picture {
-  return createPicture(192, 192, [
+function drawIcon(backgroundColor: string, symbol: Markup): SvgImage {
+  return createSvgImage(192, 192, [
     drawRect(0, 0, 192, 192, backgroundColor),
     drawAt(96, 96, symbol),
   ]);
 }
 
-export const ICON_PICTURES: Record<string, () => Picture> = {
+export const ICON_PICTURES: Record<string, () => SvgImage> = {
   'icon-science': () =>
     drawIcon('#12909c', [
       fillPath('M-26 6H26L44 42H-44Z', GOLD),

@@ -13,7 +13,7 @@ import {
 import {
   applyClip,
   applyOpacity,
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -25,23 +25,23 @@ import {
   getCyclicColor,
   strokePath,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
-function drawRidgeSunrise(): Picture {
-  const ink = '#231f3d';
+function drawRidgeSunrise(): SvgImage {
+  const inkColor = '#231f3d';
   const hiker = [
-    strokePath('M-4-70L-16-36L-24 0M4-70L20-42L20-4', ink, 15),
-    strokePath('M52-92L62 0', ink, 3),
+    strokePath('M-4-70L-16-36L-24 0M4-70L20-42L20-4', inkColor, 15),
+    strokePath('M52-92L62 0', inkColor, 3),
     drawRect(-44, -136, 36, 64, '#f2b544', 13),
     drawRect(-46, -148, 36, 16, '#3f7f86', 8),
     drawRect(-17, -134, 36, 72, '#dc4f3c', 14),
     strokePath('M4-120L26-94L50-92', '#c43f31', 12),
     drawCircle(4, -149, 14, '#f0b48c'),
-    fillPath('M-12-150a16 17 0 0 1 32-3Z', ink),
-    drawCircle(1, -171, 5, ink),
+    fillPath('M-12-150a16 17 0 0 1 32-3Z', inkColor),
+    drawCircle(1, -171, 5, inkColor),
   ];
-  return createPicture(1200, 800, [
+  return createSvgImage(1200, 800, [
     drawGradient(0, 0, 1200, 480, ['#7d7fc0', '#f2a2a0', '#ffdf9e']),
     drawGlow(800, 320, 400, '#fff3c4'),
     drawCircle(800, 310, 82, '#fff6d8'),
@@ -54,12 +54,15 @@ function drawRidgeSunrise(): Picture {
     drawGradient(0, 560, 1200, 200, ['#f5c9d000', '#f5c9d090']),
     drawRidge(690, 55, '#554b86', 21),
     drawForest([700, 860], [1200, 826], 130, '#37335f'),
-    fillPath('M0 610L110 570L190 578L270 540H420L462 574L490 640L580 690L640 752L760 800H0Z', ink),
+    fillPath(
+      'M0 610L110 570L190 578L270 540H420L462 574L490 640L580 690L640 752L760 800H0Z',
+      inkColor,
+    ),
     fillPath('M420 540L462 574L490 640L580 690L470 660L436 590L380 540Z', '#4a3659'),
     drawAt(340, 540, hiker, 1.1),
-    drawEllipse(150, 568, 34, 13, ink),
-    drawEllipse(152, 548, 24, 11, ink),
-    drawEllipse(149, 531, 14, 9, ink),
+    drawEllipse(150, 568, 34, 13, inkColor),
+    drawEllipse(152, 548, 24, 11, inkColor),
+    drawEllipse(149, 531, 14, 9, inkColor),
     drawBird(600, 220, 0.8, '#6b4f80'),
     drawBird(660, 180, 0.55, '#6b4f80'),
   ]);
@@ -78,7 +81,7 @@ function drawPeak(x: number, baseY: number, scale: number): Markup {
   );
 }
 
-function drawMountainLake(): Picture {
+function drawMountainLake(): SvgImage {
   const shore = [
     drawPeak(210, 480, 0.75),
     drawPeak(1000, 480, 0.82),
@@ -87,7 +90,7 @@ function drawMountainLake(): Picture {
     drawForest([0, 486], [400, 490], 96, '#2c6a5c'),
     drawForest([820, 490], [1200, 486], 104, '#2c6a5c'),
   ];
-  return createPicture(1200, 800, [
+  return createSvgImage(1200, 800, [
     drawGradient(0, 0, 1200, 482, ['#7cc3e6', '#e6f5f0']),
     drawCloud(250, 160, 1.1),
     drawCloud(930, 120, 0.8),
@@ -106,8 +109,8 @@ function drawMountainLake(): Picture {
   ]);
 }
 
-function drawNightCamp(): Picture {
-  return createPicture(1200, 800, [
+function drawNightCamp(): SvgImage {
+  return createSvgImage(1200, 800, [
     drawGradient(0, 0, 1200, 620, ['#0d1436', '#23356e', '#5c6ba6']),
     drawSeries(7, (index) =>
       applyOpacity(0.3, drawGlow(240 + index * 130, 420 - index * 70, 190, '#b9a6f0')),
@@ -128,7 +131,7 @@ function drawNightCamp(): Picture {
   ]);
 }
 
-function drawAutumnWood(): Picture {
+function drawAutumnWood(): SvgImage {
   const getRandom = createRandom(14);
   const colors = ['#e8912d', '#f4b942', '#d4622a', '#f7cd5e'];
   const drawBirch = (x: number, baseY: number, width: number): Markup =>
@@ -152,7 +155,7 @@ function drawAutumnWood(): Picture {
       1,
       getRandom(-3, 3),
     );
-  return createPicture(1200, 800, [
+  return createSvgImage(1200, 800, [
     drawGradient(0, 0, 1200, 600, ['#f3c36b', '#fdeec4']),
     drawSeries(24, (index) =>
       drawRect(index * 52 + getRandom(-14, 14), 0, getRandom(8, 20), 580, '#d99a4e60'),
@@ -195,9 +198,9 @@ function drawAutumnWood(): Picture {
   ]);
 }
 
-function drawLighthouse(): Picture {
+function drawLighthouse(): SvgImage {
   const tower = fillPath('M-52 0L-32-250H32L52 0Z', '#fffaf0');
-  return createPicture(1200, 675, [
+  return createSvgImage(1200, 675, [
     drawGradient(0, 0, 1200, 450, ['#6fb1d6', '#fde9c8']),
     drawCircle(250, 370, 60, '#fff8e0'),
     drawCloud(430, 190, 1.1),

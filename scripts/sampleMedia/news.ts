@@ -2,7 +2,7 @@ import { createRandom } from './createRandom';
 import { drawBird, drawCloud, drawForest, drawRidge, drawRipples, drawStars } from './scenery';
 import {
   applyOpacity,
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -15,10 +15,10 @@ import {
   getCyclicColor,
   strokePath,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
-function drawNightTrain(): Picture {
+function drawNightTrain(): SvgImage {
   const arch = fillPath('M0 0H151V320H136L130 96a55 55 0 0 0-110 0L14 320H0Z', '#1b2250');
   const carriage = [
     drawRect(0, -58, 186, 50, '#b8404a', 8),
@@ -27,7 +27,7 @@ function drawNightTrain(): Picture {
     [24, 46, 140, 162].map((x) => drawCircle(x, -7, 7, '#0e1330')),
     drawRect(184, -44, 10, 30, '#0e1330'),
   ];
-  return createPicture(1200, 675, [
+  return createSvgImage(1200, 675, [
     drawGradient(0, 0, 1200, 520, ['#141c4a', '#41509b', '#c58fb0']),
     drawStars(1200, 300, 110),
     drawGlow(900, 140, 220, '#dfe4ff'),
@@ -100,8 +100,8 @@ function drawBoat(x: number, y: number, scale: number, color: string): Markup {
   );
 }
 
-function drawWindFarm(): Picture {
-  return createPicture(1200, 675, [
+function drawWindFarm(): SvgImage {
+  return createSvgImage(1200, 675, [
     drawGradient(0, 0, 1200, 470, ['#3f8fcb', '#8cc6e2', '#fbd9b4']),
     drawCloud(130, 250, 0.9, '#ffffff70'),
     drawCloud(980, 130, 1.2, '#ffffff70'),
@@ -118,7 +118,7 @@ function drawWindFarm(): Picture {
   ]);
 }
 
-function drawHarbourHouses(): Picture {
+function drawHarbourHouses(): SvgImage {
   const getRandom = createRandom(6);
   const colors = [
     '#e9705c',
@@ -148,7 +148,7 @@ function drawHarbourHouses(): Picture {
       drawRect(91, height - 54, 34, 54, getCyclicColor(colors, index + 5), 3),
     ]);
   });
-  return createPicture(1200, 675, [
+  return createSvgImage(1200, 675, [
     drawGradient(0, 0, 1200, 400, ['#93cfea', '#e9f6f4']),
     drawCloud(220, 90, 0.8),
     fillPath('M0 230Q400 110 760 110T1200 60V430H0Z', '#9cc593'),

@@ -2,7 +2,7 @@ import { createRandom } from './createRandom';
 import {
   applyClip,
   applyOpacity,
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -16,7 +16,7 @@ import {
   getCyclicColor,
   strokePath,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 const ZONE_HEIGHT = 580;
@@ -47,23 +47,23 @@ function drawSunbeams(height: number): Markup {
   );
 }
 
-function drawSeagrassMeadow(): Picture {
+function drawSeagrassMeadow(): SvgImage {
   const getRandom = createRandom(9);
   const drawGrass = (count: number, maxHeight: number, colors: string[]): Markup =>
     drawSeries(count, (index) => {
       const x = (index * 1240) / count + getRandom(-40, 0);
       const height = maxHeight * getRandom(0.5, 1) * (0.62 + Math.abs(x - 600) / 1000);
-      const lean = getRandom(-30, 80);
+      const tiltOffset = getRandom(-30, 80);
       return drawAt(
         x,
         680,
         fillPath(
-          `M-9 0C-30 ${-height * 0.4} ${lean - 30} ${-height * 0.7} ${lean} ${-height}C${lean} ${-height * 0.7} -2 ${-height * 0.4} 9 0Z`,
+          `M-9 0C-30 ${-height * 0.4} ${tiltOffset - 30} ${-height * 0.7} ${tiltOffset} ${-height}C${tiltOffset} ${-height * 0.7} -2 ${-height * 0.4} 9 0Z`,
           getCyclicColor(colors, index),
         ),
       );
     });
-  return createPicture(1200, 675, [
+  return createSvgImage(1200, 675, [
     drawGradient(0, 0, 1200, 675, ['#8fe0d8', '#2ba3b3', '#146a86']),
     drawSunbeams(675),
     fillPath(`M0 0V26${'q50 22 100 0t100 0'.repeat(6)}V0Z`, '#ffffff50'),
@@ -236,9 +236,9 @@ const OCEAN_ZONES = [
   },
 ];
 
-function drawOceanZones(): Picture {
+function drawOceanZones(): SvgImage {
   const getRandom = createRandom(2);
-  return createPicture(800, HEADER_HEIGHT + OCEAN_ZONES.length * ZONE_HEIGHT, [
+  return createSvgImage(800, HEADER_HEIGHT + OCEAN_ZONES.length * ZONE_HEIGHT, [
     drawRect(0, 0, 800, HEADER_HEIGHT, '#fdf1d8'),
     drawCircle(690, 96, 50, '#ffc857'),
     drawText(48, 112, 'How deep does', 64, '#14385a'),

@@ -1,5 +1,5 @@
 import {
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawRect,
@@ -8,14 +8,14 @@ import {
   FULL_TURN_RADIANS,
   strokePath,
   type Animation,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 const PENDULUM_COUNT = 12;
 /** Swings of the longest pendulum in one loop. Each shorter pendulum makes one more. */
 const BASE_SWING_COUNT = 5;
 
-function drawPendulumFrame(progress: number): Picture {
+function drawPendulumFrame(progress: number): SvgImage {
   const pendulums = drawSeries(PENDULUM_COUNT, (index) => {
     // The offset makes the first frame, which is also the preview, a full wave.
     const swingCount = (progress + 0.09) * (BASE_SWING_COUNT + index);
@@ -27,7 +27,7 @@ function drawPendulumFrame(progress: number): Picture {
       drawCircle(0, displacement, 15, color),
     ]);
   });
-  return createPicture(640, 420, [
+  return createSvgImage(640, 420, [
     drawRect(0, 0, 640, 420, '#171d3f'),
     drawText(36, 60, 'A pendulum wave, seen from above', 24, '#e6e9f7'),
     pendulums,

@@ -55,8 +55,8 @@ export function drawRidge(baseY: number, amplitude: number, color: string, seed:
 }
 
 export function drawPine(x: number, y: number, height: number, color: string): Markup {
-  const half = fillPath('M-.3-100L11-72L6-73L18-46L11-48L25-16L3-19V2H-.3Z', color);
-  return drawAt(x, y, drawMirrored(half), height / 100);
+  const halfMarkup = fillPath('M-.3-100L11-72L6-73L18-46L11-48L25-16L3-19V2H-.3Z', color);
+  return drawAt(x, y, drawMirrored(halfMarkup), height / 100);
 }
 
 export function drawForest(

@@ -2,7 +2,7 @@ import { drawForest, drawPine, drawRidge, drawStars } from './scenery';
 import {
   applyClip,
   applyOpacity,
-  createPicture,
+  createSvgImage,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -15,7 +15,7 @@ import {
   getCyclicColor,
   type Animation,
   type Markup,
-  type Picture,
+  type SvgImage,
 } from './svg';
 
 function drawRing(innerRadius: number, outerRadius: number, color: string): Markup {
@@ -24,7 +24,7 @@ function drawRing(innerRadius: number, outerRadius: number, color: string): Mark
   return fillPath(getOutline(outerRadius, 0) + getOutline(innerRadius, 1), color);
 }
 
-function drawSaturn(): Picture {
+function drawSaturn(): SvgImage {
   const globe = drawEllipse(0, 0, 220, 204, '#c9a172');
   const rings = [
     drawRing(270, 325, '#66565c'),
@@ -46,7 +46,7 @@ function drawSaturn(): Picture {
   const bands = drawSeries(11, (index) =>
     fillPath(`M-230 ${index * 36 - 206}q230 90 460 0V220H-230Z`, getCyclicColor(bandColors, index)),
   );
-  return createPicture(1200, 800, [
+  return createSvgImage(1200, 800, [
     drawGradient(0, 0, 1200, 800, ['#0e1233', '#232057']),
     applyOpacity(0.5, [drawGlow(200, 680, 480, '#7a4fb0'), drawGlow(1040, 120, 420, '#2f7fb0')]),
     drawStars(1200, 800, 240),
@@ -70,14 +70,14 @@ function drawSaturn(): Picture {
   ]);
 }
 
-function drawObservatoryComet(): Picture {
+function drawObservatoryComet(): SvgImage {
   const tail = drawSeries(9, (index) =>
     fillPath(
       `M0-7Q300 ${-20 - index * 4} ${420 + index * 46} ${-20 - index * 9}Q${380 + index * 30} ${20 + index * 8} 0 7Z`,
       '#c8f3ff1c',
     ),
   );
-  return createPicture(1200, 675, [
+  return createSvgImage(1200, 675, [
     drawGradient(0, 0, 1200, 600, ['#0d1640', '#22407e', '#5c79ad', '#f3b48e']),
     drawStars(1200, 420, 150),
     drawAt(560, 300, [tail, drawGlow(0, 0, 60, '#c8fff0'), drawCircle(0, 0, 10, '#fff')], 1, -20),
@@ -105,7 +105,7 @@ function drawObservatoryComet(): Picture {
   ]);
 }
 
-function drawAurora(): Picture {
+function drawAurora(): SvgImage {
   const drawCurtain = (baseY: number, phase: number, color: string): Markup =>
     drawSeries(250, (index) => {
       const bottomY =
@@ -120,7 +120,7 @@ function drawAurora(): Picture {
         `${color}00`,
       ]);
     });
-  return createPicture(1000, 1200, [
+  return createSvgImage(1000, 1200, [
     drawGradient(0, 0, 1000, 1000, ['#090f2e', '#10294f', '#1c6470']),
     drawStars(1000, 850, 200),
     drawCurtain(540, 2, '#3fe0c0'),
@@ -144,7 +144,7 @@ function drawAurora(): Picture {
   ]);
 }
 
-function drawMoonFrame(progress: number): Picture {
+function drawMoonFrame(progress: number): SvgImage {
   const radius = 170;
   // The offset makes the first frame, which is also the preview, a gibbous moon.
   const phase = (progress + 0.35) % 1;
@@ -162,7 +162,7 @@ function drawMoonFrame(progress: number): Picture {
     [10, -136, 9],
     [14, 50, 7],
   ];
-  return createPicture(640, 480, [
+  return createSvgImage(640, 480, [
     drawRect(0, 0, 640, 480, '#111739'),
     drawStars(640, 480, 70),
     drawAt(320, 240, [

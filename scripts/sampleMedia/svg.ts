@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-export interface Picture {
+export interface SvgImage {
   width: number;
   height: number;
   svg: string;
@@ -10,7 +10,7 @@ export interface Animation {
   durationSeconds: number;
   framesPerSecond: number;
   /** `progress` runs from 0 to 1, and the frames at both ends are equal. */
-  drawFrame: (progress: number) => Picture;
+  drawFrame: (progress: number) => SvgImage;
 }
 
 export type Markup = string | Markup[];
@@ -28,7 +28,7 @@ function createDefinitionId(definition: string): string {
   return `id${createHash('sha1').update(definition).digest('hex')}`;
 }
 
-export function createPicture(width: number, height: number, content: Markup): Picture {
+export function createSvgImage(width: number, height: number, content: Markup): SvgImage {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${joinMarkup(content)}</svg>`;
   return { width, height, svg };
 }

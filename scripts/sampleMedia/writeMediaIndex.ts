@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
-import type { Picture } from './svg';
+import type { SvgImage } from './svg';
 
 function getIdentifier(fileName: string): string {
   return fileName.replace(/[-.](\w)/g, (_, letter: string) => letter.toUpperCase());
@@ -14,7 +14,7 @@ async function writeFormattedFile(filePath: string, source: string): Promise<voi
 
 /** Writes index.ts, which imports every asset, and sizes.json, which loads without a bundler. */
 export async function writeMediaIndex(
-  picturesByFileName: Map<string, Picture>,
+  picturesByFileName: Map<string, SvgImage>,
   outputDirectory: string,
 ): Promise<void> {
   const fileNames = [...picturesByFileName.keys()].sort();

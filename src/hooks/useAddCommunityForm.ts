@@ -19,13 +19,16 @@ interface AddCommunityForm {
   submitInput: () => void;
 }
 
+const NAME_CHECK_TIMEOUT_MS = 3000;
+
 /** Follows a typed name, or opens a pasted Reddit link. */
 export function useAddCommunityForm(): AddCommunityForm {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const showToast = useShowToast();
   const { followCommunity } = useFollowActions();
-  const [fetchCommunity, { isFetching }] = useLazyGetCommunityQuery();
+  const [fetchCommunity] = useLazyGetCommunityQuery();
+  const [isChecking, setIsChecking] = useState(false);
   const [input, setInput] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -36,7 +39,12 @@ export function useAddCommunityForm(): AddCommunityForm {
     if (!COMMUNITY_NAME_PATTERN.test(name)) return setErrorMessage(t('addCommunity.invalidName'));
 
     // Only a definite refusal rejects the name, so that the list stays editable offline.
-    const { data, error } = await fetchCommunity(name.toLowerCase(), true);
+    setIsChecking(true);
+    const request = fetchCommunity(name.toLowerCase(), true);
+    const timeoutTimer = setTimeout(() => request.abort(), NAME_CHECK_TIMEOUT_MS);
+    const { data, error } = await request;
+    clearTimeout(timeoutTimer);
+    setIsChecking(false);
     if (getErrorKind(error) === 'unavailable')
       return setErrorMessage(t('errors.unavailable.title'));
 
@@ -50,7 +58,7 @@ export function useAddCommunityForm(): AddCommunityForm {
     input,
     name: isLink ? '' : name,
     isLink,
-    isChecking: isFetching,
+    isChecking,
     errorMessage,
     changeInput(nextInput) {
       setInput(nextInput);

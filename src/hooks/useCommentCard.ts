@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_SHARE_CARD_TEXT_LENGTH } from '../constants/limits';
 import { formatAge } from '../localization/format';
-import { getCardText } from '../services/commentImage/getCardText';
+import { getCardText, redactText } from '../services/commentImage/getCardText';
 import { accentColors, baseColors, type ColorScheme } from '../styles/palette';
 import type { Comment } from '../types/comment';
 import type { CommentCard, CommentCardEntry } from '../types/commentImage';
@@ -28,9 +28,10 @@ export function useCommentCard(
   const [accent] = useSetting('accent');
 
   return useMemo(() => {
+    const placeholders = t('shareImage.placeholders', { returnObjects: true });
+
     function createEntry(source: Comment, maxLength: number): CommentCardEntry {
       const age = formatAge(t, source.createdUtc);
-      const placeholders = t('shareImage.placeholders', { returnObjects: true });
       return {
         author: options.hideUsernames ? t('shareImage.hiddenAuthor') : source.author,
         metadata: source.isScoreHidden
@@ -42,7 +43,7 @@ export function useCommentCard(
 
     return {
       community: `r/${post.community}`,
-      postTitle: post.title,
+      postTitle: redactText(post.title, { ...options, placeholders }),
       parent: parent && options.includeParent ? createEntry(parent, MAX_PARENT_TEXT_LENGTH) : null,
       comment: createEntry(comment, MAX_SHARE_CARD_TEXT_LENGTH),
       colors: { ...baseColors[options.scheme], accent: accentColors[accent][options.scheme] },

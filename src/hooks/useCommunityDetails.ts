@@ -9,8 +9,8 @@ import { useValueWhileFocused } from './useValueWhileFocused';
 
 /** Maps lower-case names to icons and member counts. Rows remain usable when this is empty. */
 export function useCommunityDetails(names: string[]): ReadonlyMap<string, Community> {
-  const { data, isError, refetch } = useGetCommunitiesByNameQuery(names);
-  useRetryOnReconnect(isError, refetch);
+  const { data, error, refetch } = useGetCommunitiesByNameQuery(names);
+  useRetryOnReconnect(error, refetch);
   return useMemo(() => new Map(data?.map((community) => [community.name, community])), [data]);
 }
 

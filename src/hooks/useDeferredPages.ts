@@ -9,20 +9,20 @@ interface DeferredPages {
 }
 
 /**
- * Holds back a replacement of the first page while `isReading` is true, so that a response never
+ * Holds back a replacement of the first page while `isTouchedOrScrolled` is true, so that a response never
  * moves the list under the reader. Appended pages and a new `listKey` apply at once.
  */
 export function useDeferredPages(
   pages: PostPage[] | undefined,
   listKey: string,
-  isReading: boolean,
+  isTouchedOrScrolled: boolean,
 ): DeferredPages {
   const [displayed, setDisplayed] = useState({ listKey, pages });
   const showLatestPages = (): void => setDisplayed({ listKey, pages });
 
   const isSameList = displayed.listKey === listKey;
   const isReplacement = displayed.pages !== undefined && displayed.pages[0] !== pages?.[0];
-  const isDeferred = isReading && isSameList && isReplacement;
+  const isDeferred = isTouchedOrScrolled && isSameList && isReplacement;
   if (!isDeferred && (!isSameList || displayed.pages !== pages)) showLatestPages();
 
   return { displayedPages: isDeferred ? displayed.pages : pages, isDeferred, showLatestPages };

@@ -1,8 +1,12 @@
-import { useEffect, useMemo } from 'react';
+import { millisecondsInHour } from 'date-fns/constants';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import type { ListingQuery } from '../services/forum/createForumClient';
 import { selectStoredPosts, storeFeed } from '../store/storedFeedSlice';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 import { usePostPages, type PostPages } from './usePostPages';
+
+/** An older feed is requested again when the app returns to the foreground. */
+const MAX_FEED_AGE_MS = millisecondsInHour;
 
 /**
  * Returns the pages of the feed, or its stored first page until a response arrives.
@@ -15,8 +19,8 @@ export function useHomeFeedPages(
 ): PostPages {
   const dispatch = useAppDispatch();
   const postPages = usePostPages(query);
-  const { communityNames } = query;
-  const posts = postPages.pages?.[0]?.posts;
+  const { posts, fetchedAt } = postPages.pages?.[0] ?? {};
+  const isForeground = useAppSelector((state) => state.session.isForeground);
   const storedPosts = useAppSelector((state) =>
     posts ? undefined : selectStoredPosts(state, listKey),
   );
@@ -26,9 +30,15 @@ export function useHomeFeedPages(
   );
 
   useEffect(() => {
-    if (posts && shouldStore)
-      dispatch(storeFeed({ listKey, communityNames, posts, fetchedAt: Date.now() }));
-  }, [dispatch, listKey, communityNames, posts, shouldStore]);
+    if (posts && fetchedAt && shouldStore) dispatch(storeFeed({ listKey, posts, fetchedAt }));
+  }, [dispatch, listKey, posts, fetchedAt, shouldStore]);
+
+  const reloadOutdatedFeed = useEffectEvent(() => {
+    if (fetchedAt && Date.now() - fetchedAt > MAX_FEED_AGE_MS) postPages.retryRequest();
+  });
+  useEffect(() => {
+    if (isForeground) reloadOutdatedFeed();
+  }, [isForeground]);
 
   return { ...postPages, pages: postPages.pages ?? storedPages };
 }

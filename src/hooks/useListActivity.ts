@@ -3,7 +3,7 @@ import type { ScrollViewProps } from 'react-native';
 
 interface ListActivity {
   /** True while the reader touches the list or has scrolled away from its top. */
-  isReading: boolean;
+  isTouchedOrScrolled: boolean;
   listHandlers: Pick<
     ScrollViewProps,
     | 'onScroll'
@@ -35,5 +35,5 @@ export function useListActivity(): ListActivity {
     }),
     [],
   );
-  return { isReading: isTouching || isDragging || isScrolled, listHandlers };
+  return { isTouchedOrScrolled: isTouching || isDragging || isScrolled, listHandlers };
 }

@@ -1,10 +1,9 @@
-import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useShowToast } from '../contexts/ToastContext';
+import { useState } from 'react';
 import type { ThreadQuery } from '../services/forum/createForumClient';
 import { loadMoreComments } from '../store/forumThunks';
 import { createQueryError } from '../store/queryError';
 import { useAppDispatch } from './storeHooks';
+import { useShowErrorToast } from './useShowErrorToast';
 
 interface MoreComments {
   loadingParentIds: string[];
@@ -12,19 +11,15 @@ interface MoreComments {
 }
 
 export function useMoreComments(query: ThreadQuery): MoreComments {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast('post');
   const [loadingParentIds, setLoadingParentIds] = useState<string[]>([]);
 
-  const loadReplies = useCallback(
-    (parentId: string, moreIds: string[]) => {
-      setLoadingParentIds((ids) => [...ids, parentId]);
-      void dispatch(loadMoreComments(query, parentId, moreIds))
-        .catch((error: unknown) => showToast(t(`errors.${createQueryError(error).kind}.title`)))
-        .finally(() => setLoadingParentIds((ids) => ids.filter((id) => id !== parentId)));
-    },
-    [dispatch, query, showToast, t],
-  );
+  function loadReplies(parentId: string, moreIds: string[]): void {
+    setLoadingParentIds((ids) => [...ids, parentId]);
+    void dispatch(loadMoreComments(query, parentId, moreIds))
+      .catch((error: unknown) => showErrorToast(createQueryError(error).kind))
+      .finally(() => setLoadingParentIds((ids) => ids.filter((id) => id !== parentId)));
+  }
   return { loadingParentIds, loadReplies };
 }

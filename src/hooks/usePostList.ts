@@ -13,7 +13,7 @@ export type ListEnd = 'loading' | 'error' | 'filtered' | 'complete' | 'outdated'
 interface PostListOptions {
   view: ListView;
   listKey: string;
-  isReading: boolean;
+  isTouchedOrScrolled: boolean;
 }
 
 interface PostList {
@@ -28,13 +28,13 @@ interface PostList {
 /** Filters the pages for display, and loads further pages while the filters hide whole pages. */
 export function usePostList(
   postPages: PostPages,
-  { view, listKey, isReading }: PostListOptions,
+  { view, listKey, isTouchedOrScrolled }: PostListOptions,
 ): PostList {
-  const { pages, errorKind, isNextPageError, isFetching, hasNextPage, loadNextPage } = postPages;
+  const { pages, errorKind, isFetching, hasNextPage, loadNextPage } = postPages;
   const { displayedPages, isDeferred, showLatestPages } = useDeferredPages(
     pages,
     listKey,
-    isReading,
+    isTouchedOrScrolled,
   );
   const { posts, trailingEmptyPageCount } = useVisiblePosts(displayedPages, view);
   // Each requested page that turns out empty allows another run of automatic pages.
@@ -43,8 +43,8 @@ export function usePostList(
 
   function getListEnd(): ListEnd {
     if (isFetching) return 'loading';
-    if (errorKind && (isNextPageError || posts.length === 0)) return 'error';
-    if (isDeferred || (errorKind && !hasNextPage)) return 'outdated';
+    if (errorKind && (hasNextPage || posts.length === 0)) return 'error';
+    if (isDeferred || errorKind) return 'outdated';
     if (hasNextPage) return isAutoFillExhausted ? 'filtered' : 'loading';
     const hasOnlyHiddenPosts = posts.length === 0 && pages?.some((page) => page.posts.length > 0);
     return hasOnlyHiddenPosts && view !== 'saved' ? 'filtered' : 'complete';

@@ -1,7 +1,9 @@
 import type { PostPage, PostQuery } from '../services/feed/fetchPostPage';
 import type { ForumErrorKind } from '../services/forum/ForumError';
-import { useGetPostsInfiniteQuery } from '../store/forumApi';
+import { abortEntryRequest } from '../store/cacheEviction';
+import { getEntryId, useGetPostsInfiniteQuery } from '../store/forumApi';
 import { getErrorKind } from '../store/queryError';
+import { useAppDispatch } from './storeHooks';
 import { useCacheRetention } from './useCacheRetention';
 import { useRefresh, type RefreshState } from './useRefresh';
 import { useRetryOnReconnect } from './useRetryOnReconnect';
@@ -19,16 +21,20 @@ export interface PostPages extends RefreshState {
 }
 
 export function usePostPages(query: PostQuery): PostPages {
+  const dispatch = useAppDispatch();
   const result = useGetPostsInfiniteQuery(query);
   const { currentData, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
     result;
   const retryRequest = (): void => void (isFetchNextPageError ? fetchNextPage() : refetch());
 
   useCacheRetention(query);
-  useRetryOnReconnect(result.isError, retryRequest);
+  useRetryOnReconnect(result.error, retryRequest);
 
   return {
-    ...useRefresh(refetch),
+    // RTK Query ignores a refetch while a later page is loading.
+    ...useRefresh('community', () =>
+      dispatch(abortEntryRequest(getEntryId(query))).then(() => refetch()),
+    ),
     pages: currentData?.pages,
     errorKind: isFetching ? undefined : getErrorKind(result.error),
     isNextPageError: isFetchNextPageError,

@@ -1,20 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../contexts/ToastContext';
-import { getErrorKind } from '../store/queryError';
+import type { ErrorSubject } from '../localization/getErrorMessageName';
+import { getErrorKind, type QueryResultError } from '../store/queryError';
 import { useAppSelector } from './storeHooks';
+import { useShowErrorToast } from './useShowErrorToast';
 
 export interface RefreshState {
   isRefreshing: boolean;
   startRefresh: () => void;
 }
 
-type Refetch = () => Promise<{ error?: Parameters<typeof getErrorKind>[0] }>;
+type Refetch = () => Promise<{ error?: QueryResultError }>;
 
 /** Runs a refresh that the reader asked for. A failure keeps the content and shows a toast. */
-export function useRefresh(refetch: Refetch): RefreshState {
+export function useRefresh(subject: ErrorSubject, refetch: Refetch): RefreshState {
   const { t } = useTranslation();
   const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast(subject);
   const isOnline = useAppSelector((state) => state.session.isOnline);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -23,7 +26,7 @@ export function useRefresh(refetch: Refetch): RefreshState {
     setIsRefreshing(true);
     const errorKind = getErrorKind((await refetch()).error);
     setIsRefreshing(false);
-    if (errorKind) showToast(t(`errors.${errorKind}.title`));
+    if (errorKind) showErrorToast(errorKind);
   }
 
   return { isRefreshing, startRefresh: () => void runRefresh() };

@@ -1,14 +1,18 @@
 import { useEffect, useRef } from 'react';
+import { getErrorKind, type QueryResultError } from '../store/queryError';
 import { useAppSelector } from './storeHooks';
 
-/** Calls `retryRequest` when the connection returns while `hasFailed` is true. */
-export function useRetryOnReconnect(hasFailed: boolean, retryRequest: () => unknown): void {
+/** After each loss of the connection, retries once a request that the loss has failed. */
+export function useRetryOnReconnect(error: QueryResultError, retryRequest: () => unknown): void {
   const isOnline = useAppSelector((state) => state.session.isOnline);
-  const wasOnlineRef = useRef(isOnline);
+  const canRetryRef = useRef(false);
+  const errorKind = getErrorKind(error);
+  const isConnectionError = errorKind === 'offline' || errorKind === 'timeout';
 
   useEffect(() => {
-    const hasReconnected = isOnline && !wasOnlineRef.current;
-    wasOnlineRef.current = isOnline;
-    if (hasReconnected && hasFailed) retryRequest();
-  }, [isOnline, hasFailed, retryRequest]);
+    if (!isOnline) canRetryRef.current = true;
+    if (!isOnline || !isConnectionError || !canRetryRef.current) return;
+    canRetryRef.current = false;
+    retryRequest();
+  }, [isOnline, isConnectionError, retryRequest]);
 }

@@ -20,25 +20,27 @@ export interface ThreadState extends RefreshState {
 }
 
 /** Loads a thread, and records the visit when it is the whole thread. */
-export function useThread(query: ThreadQuery): ThreadState {
+export function useThread(query: ThreadQuery, isCacheOutdated: boolean): ThreadState {
   const dispatch = useAppDispatch();
-  const { currentData, data, error, isError, fulfilledTimeStamp, refetch } =
-    useGetThreadQuery(query);
+  const { currentData, data, error, isFetching, fulfilledTimeStamp, refetch } = useGetThreadQuery(
+    query,
+    { refetchOnMountOrArgChange: isCacheOutdated },
+  );
   const commentCount = currentData?.post.numComments;
   const { postId, commentId } = query;
 
   useCacheRetention(query);
-  useRetryOnReconnect(isError && !currentData, refetch);
+  useRetryOnReconnect(currentData ? undefined : error, refetch);
   useEffect(() => {
     if (commentId || commentCount === undefined || !fulfilledTimeStamp) return;
     dispatch(recordThreadVisit({ id: postId, visitedAt: fulfilledTimeStamp, commentCount }));
   }, [dispatch, postId, commentId, commentCount, fulfilledTimeStamp]);
 
   return {
-    ...useRefresh(refetch),
+    ...useRefresh('post', refetch),
     thread: currentData,
     post: data?.post,
-    errorKind: isError ? getErrorKind(error) : undefined,
+    errorKind: isFetching ? undefined : getErrorKind(error),
     retryRequest: () => void refetch(),
   };
 }

@@ -1,8 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
-import type { ThreadMatch } from '../services/comments/findInThread';
 import type { ThreadRow } from '../services/comments/flattenCommentTree';
 import type { ThreadRows } from './useThreadRows';
+import type { ThreadSearch } from './useThreadSearch';
 
 export interface CollapseActions {
   setCommentCollapsed: (commentId: string, isCollapsed: boolean) => void;
@@ -27,21 +27,20 @@ function getViewportOffset(list: FlashListRef<ThreadRow> | null, index: number):
 /** Keeps collapsed comments and the active match in view. The collapse actions are stable. */
 export function useThreadScrolling(
   { rows, setCollapsed }: ThreadRows,
-  activeMatch: ThreadMatch | undefined,
+  { activeMatch, moveCount }: ThreadSearch,
 ): ThreadScrolling {
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const rowsRef = useRef(rows);
   const pendingRowKeyRef = useRef<string>(undefined);
   // A string, so that an equal match in a changed thread does not scroll again.
   const matchPath = activeMatch?.pathIds.join('/');
-  const occurrenceIndex = activeMatch?.occurrenceIndex;
 
   useEffect(() => {
     if (!matchPath) return;
     const pathIds = matchPath.split('/');
     pendingRowKeyRef.current = pathIds.at(-1);
     setCollapsed(pathIds, false);
-  }, [matchPath, occurrenceIndex, setCollapsed]);
+  }, [matchPath, moveCount, setCollapsed]);
 
   useEffect(() => {
     rowsRef.current = rows;

@@ -14,6 +14,8 @@ export interface ThreadSearch {
   matchCount: number;
   activeIndex: number;
   activeMatch: ThreadMatch | undefined;
+  /** Increases with each move, also when the only match stays active. */
+  moveCount: number;
   /** Moves by `step` matches, wrapping at both ends. */
   moveActiveMatch: (step: 1 | -1) => void;
 }
@@ -24,7 +26,7 @@ export function useThreadSearch(
 ): ThreadSearch {
   const mutedAuthors = useAppSelector(selectMutedAuthors);
   const [input, setInput] = useState<string | null>(null);
-  const [selection, setSelection] = useState({ searchText: '', index: 0 });
+  const [selection, setSelection] = useState({ searchText: '', index: 0, moveCount: 0 });
   const searchText = useDebouncedSearchText(input ?? '');
 
   const matches = useMemo(
@@ -42,9 +44,14 @@ export function useThreadSearch(
     matchCount,
     activeIndex,
     activeMatch: matches[activeIndex],
+    moveCount: selection.moveCount,
     moveActiveMatch(step) {
       if (matchCount > 0)
-        setSelection({ searchText, index: (activeIndex + step + matchCount) % matchCount });
+        setSelection({
+          searchText,
+          index: (activeIndex + step + matchCount) % matchCount,
+          moveCount: selection.moveCount + 1,
+        });
     },
   };
 }

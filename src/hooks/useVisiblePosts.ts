@@ -4,6 +4,7 @@ import type { PostPage } from '../services/feed/fetchPostPage';
 import { selectVisitedPostIds } from '../store/historySlice';
 import { selectPostFilter } from '../store/mutes';
 import { selectSavedPostIds } from '../store/savedPosts';
+import { selectSubscriptionFilter } from '../store/subscriptions';
 import { selectSettings } from '../store/syncedSlice';
 import type { ListView } from '../types/settings';
 import { useAppSelector } from './storeHooks';
@@ -14,6 +15,9 @@ export function useVisiblePosts(
   view: ListView,
 ): ReturnType<typeof collectVisiblePosts> {
   const isUnmuted = useAppSelector(selectPostFilter);
+  const isFollowed = useAppSelector((state) =>
+    view === 'feed' ? selectSubscriptionFilter(state) : null,
+  );
   const savedIds = useAppSelector((state) => (view === 'saved' ? selectSavedPostIds(state) : null));
   const hiddenIds = useAppSelector((state) =>
     view !== 'search' && selectSettings(state).hideVisited ? selectVisitedPostIds(state) : null,
@@ -21,9 +25,11 @@ export function useVisiblePosts(
 
   return useMemo(
     () =>
-      collectVisiblePosts(pages ?? [], (post) =>
-        savedIds ? savedIds.has(post.id) : !hiddenIds?.has(post.id) && isUnmuted(post),
-      ),
-    [pages, savedIds, hiddenIds, isUnmuted],
+      collectVisiblePosts(pages ?? [], (post) => {
+        if (savedIds) return savedIds.has(post.id);
+        if (isFollowed && !isFollowed(post)) return false;
+        return !hiddenIds?.has(post.id) && isUnmuted(post);
+      }),
+    [pages, savedIds, isFollowed, hiddenIds, isUnmuted],
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommunityHeader } from '../components/communities/CommunityHeader';
 import { NoPostsMessage } from '../components/posts/NoPostsMessage';
@@ -9,11 +9,12 @@ import { Screen } from '../components/ui/Screen';
 import { SectionLabel } from '../components/ui/SectionLabel';
 import { StatusMessage } from '../components/ui/StatusMessage';
 import { TextField } from '../components/ui/TextField';
+import { useAppSelector } from '../hooks/storeHooks';
 import { useDebouncedSearchText } from '../hooks/useDebouncedSearchText';
 import { usePostPages } from '../hooks/usePostPages';
-import { useRetryOnReconnect } from '../hooks/useRetryOnReconnect';
 import type { ScreenProps } from '../navigation/routes';
 import { useGetCommunityQuery } from '../store/forumApi';
+import { selectFollowedNames } from '../store/subscriptions';
 import { DEFAULT_SETTINGS } from '../types/settings';
 
 export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactNode {
@@ -25,17 +26,26 @@ export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactNode 
   const searchText = useDebouncedSearchText(input);
 
   const { data: community, isError, refetch } = useGetCommunityQuery(communityName);
-  useRetryOnReconnect(isError, refetch);
+  const activeRange = sort === 'top' ? topRange : undefined;
   const query = useMemo(
     () =>
       searchText
         ? { communityName, searchText }
-        : { communityNames: [communityName], sort, topRange },
-    [communityName, searchText, sort, topRange],
+        : { communityNames: [communityName], sort, topRange: activeRange },
+    [communityName, searchText, sort, activeRange],
   );
   const postPages = usePostPages(query);
   const displayName = community?.displayName ?? route.params.name;
-  const isUnavailable = postPages.errorKind === 'unavailable' && !searchText;
+  const isFollowed = useAppSelector((state) => selectFollowedNames(state).has(communityName));
+  const hasHeader = postPages.errorKind !== 'unavailable' || searchText !== '' || isFollowed;
+
+  const firstPage = postPages.pages?.[0];
+  const retryFailedDetails = useEffectEvent(() => {
+    if (isError) void refetch();
+  });
+  useEffect(() => {
+    if (firstPage) retryFailedDetails();
+  }, [firstPage]);
 
   const header = (
     <>
@@ -79,7 +89,7 @@ export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactNode 
         postPages={postPages}
         view={searchText ? 'search' : 'community'}
         listKey={`${sort}/${topRange}/${searchText}`}
-        header={isUnavailable ? undefined : header}
+        header={hasHeader ? header : undefined}
         emptyState={emptyState}
       />
     </Screen>

@@ -40,7 +40,10 @@ export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
   });
   const [draft, setDraft] = useState(initialDraft);
   const [error, setError] = useState<GroupError | null>(null);
-  const leaveScreen = useDiscardConfirmation(draft !== initialDraft);
+  const hasChangedMembers = subscriptions.some(
+    ({ name }) => draft.memberNames.has(name) !== initialDraft.memberNames.has(name),
+  );
+  const leaveScreen = useDiscardConfirmation(draft.name !== initialDraft.name || hasChangedMembers);
 
   function handleNameChange(name: string): void {
     setDraft({ ...draft, name });

@@ -29,9 +29,9 @@ function configurePagingGesture(gesture: CarouselPanGesture): void {
   gesture.maxPointers(1).activeOffsetX(AXIS_LOCK_RANGE).failOffsetY(AXIS_LOCK_RANGE);
 }
 
-export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactNode {
+export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactNode {
   const { items, post } = route.params;
-  const { goBack, pushScreen } = useAppNavigation();
+  const { goBack, isAboveScreen, pushScreen } = useAppNavigation();
   const isFocused = useIsFocused();
   const { width, height } = useSafeAreaFrame();
   const carouselRef = useRef<CarouselRef>(null);
@@ -52,8 +52,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   }
 
   function openPost(initialPost: Post): void {
-    const isAbovePost = navigation.getState().routes.at(-2)?.name === 'Post';
-    if (isAbovePost) goBack();
+    if (isAboveScreen('Post')) goBack();
     else pushScreen('Post', { postId: initialPost.id, initialPost });
   }
 

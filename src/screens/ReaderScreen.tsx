@@ -7,6 +7,7 @@ import { Screen } from '../components/ui/Screen';
 import { StatusMessage } from '../components/ui/StatusMessage';
 import { TextSkeleton } from '../components/ui/TextSkeleton';
 import { BYTES_PER_MEGABYTE, MAX_ARTICLE_BYTES } from '../constants/limits';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCacheRetention } from '../hooks/useCacheRetention';
 import { useRetryOnReconnect } from '../hooks/useRetryOnReconnect';
 import { useSystemActions } from '../hooks/useSystemActions';
@@ -14,18 +15,27 @@ import type { ScreenProps } from '../navigation/routes';
 import { useGetArticleQuery } from '../store/forumApi';
 import { getErrorKind } from '../store/queryError';
 
-export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactNode {
+export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactNode {
   const { url } = route.params;
   const { t } = useTranslation();
+  const { goBack, isAboveScreen, pushScreen } = useAppNavigation();
   const { shareUrl } = useSystemActions();
-  const { data: article, error, isError, refetch } = useGetArticleQuery(url);
+  const { data: article, error, isFetching, refetch } = useGetArticleQuery(url);
   useCacheRetention(url);
-  useRetryOnReconnect(isError, refetch);
+  useRetryOnReconnect(error, refetch);
+  const errorKind = isFetching ? undefined : getErrorKind(error);
+
+  function getErrorMessage(): string {
+    if (errorKind === 'tooLarge')
+      return t('reader.tooLarge', { megabytes: MAX_ARTICLE_BYTES / BYTES_PER_MEGABYTE });
+    return t(
+      errorKind === 'offline' ? 'browser.failedMessage' : 'summary.unreadableArticle.message',
+    );
+  }
 
   function openInBrowser(): void {
-    const isAboveBrowser = navigation.getState().routes.at(-2)?.name === 'Browser';
-    if (isAboveBrowser) navigation.goBack();
-    else navigation.push('Browser', { url });
+    if (isAboveScreen('Browser')) goBack();
+    else pushScreen('Browser', { url });
   }
 
   return (
@@ -39,16 +49,12 @@ export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): Reac
         />
       </StackHeader>
       {article && <ArticleView article={article} />}
-      {!article && !isError && <TextSkeleton paragraphCount={6} />}
-      {isError && (
+      {!article && !errorKind && <TextSkeleton paragraphCount={6} />}
+      {errorKind && (
         <StatusMessage
           icon="text-box-remove-outline"
           title={t('summary.unreadableArticle.title')}
-          message={
-            getErrorKind(error) === 'tooLarge'
-              ? t('reader.tooLarge', { megabytes: MAX_ARTICLE_BYTES / BYTES_PER_MEGABYTE })
-              : t('summary.unreadableArticle.message')
-          }
+          message={getErrorMessage()}
           buttons={[
             { label: t('reader.openPage'), onPress: openInBrowser },
             { label: t('common.retry'), onPress: () => void refetch() },

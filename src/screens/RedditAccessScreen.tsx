@@ -16,7 +16,7 @@ import { useShowToast } from '../contexts/ToastContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useClientIdSource } from '../hooks/useClientIdSource';
 import { useShowUndoToast } from '../hooks/useShowUndoToast';
-import { changeClientId } from '../store/forumThunks';
+import { changeClientId } from '../store/changeClientId';
 import { spacing } from '../styles/tokens';
 
 export function RedditAccessScreen(): ReactNode {

@@ -26,8 +26,7 @@ function createDependencies(services: StoreServices, getStore: () => AppStore): 
       ...connection,
       getClientId: () =>
         getStore().getState().device.redditClientId ?? configuration.redditClientId,
-      onRateLimit: (retryDelaySeconds) =>
-        getStore().dispatch(updateSession({ rateLimit: { retryDelaySeconds } })),
+      onRateLimit: (rateLimitRetryAt) => getStore().dispatch(updateSession({ rateLimitRetryAt })),
     }),
   };
 }

@@ -3,7 +3,6 @@ import { FORUM_BATCH_SIZE } from '../constants/limits';
 import { insertReplies } from '../services/comments/insertReplies';
 import type { ThreadQuery } from '../services/forum/createForumClient';
 import type { RedditLink } from '../services/forum/parseRedditUrl';
-import { updateDeviceState } from './deviceSlice';
 import { forumApi } from './forumApi';
 import type { AppThunk } from './types';
 
@@ -31,12 +30,4 @@ export function loadMoreComments(
 export function resolveShareLink(url: string): AppThunk<Promise<RedditLink | null>> {
   return (_dispatch, _getState, { forumClient }) =>
     forumClient.resolveShareLink(url).catch(() => null);
-}
-
-/** Stores the client ID, and reloads every open query with it. */
-export function changeClientId(redditClientId: string | null): AppThunk {
-  return (dispatch) => {
-    dispatch(updateDeviceState({ redditClientId }));
-    dispatch(forumApi.util.resetApiState());
-  };
 }

@@ -17,7 +17,7 @@ function startSignedOut(storage: KeyValueStorage) {
   });
 }
 
-async function followAndWait({ dispatch }: TestStore) {
+async function writeSubscription({ dispatch }: TestStore) {
   dispatch(followCommunities(['aww']));
   await jest.advanceTimersByTimeAsync(100);
 }
@@ -57,7 +57,7 @@ it.each([
 ])('keeps a copy of data that is %s', async (_description, text) => {
   const storage = createMemoryStorage({ [KEY]: text });
 
-  await followAndWait(await startSignedOut(storage));
+  await writeSubscription(await startSignedOut(storage));
 
   expect([...storage.values]).toContainEqual([expect.stringContaining(`${KEY}:unreadable:`), text]);
 });
@@ -65,7 +65,7 @@ it.each([
 it('does not overwrite data that it failed to read', async () => {
   const storage = createMemoryStorage({ [KEY]: storedText });
 
-  await followAndWait(
+  await writeSubscription(
     await startSignedOut({ ...storage, getItem: () => Promise.reject(new Error('Read failed')) }),
   );
 
@@ -76,7 +76,7 @@ it('does not overwrite unreadable data when its copy fails', async () => {
   const storage = createMemoryStorage({ [KEY]: '{' });
   const setItem = jest.fn(storage.setItem).mockRejectedValueOnce(new Error('Disk full'));
 
-  await followAndWait(await startSignedOut({ ...storage, setItem }));
+  await writeSubscription(await startSignedOut({ ...storage, setItem }));
 
   expect(storage.values.get(KEY)).toBe('{');
 });
@@ -87,7 +87,7 @@ it('reports a failed write', async () => {
     setItem: () => Promise.reject(new Error('Disk full')),
   });
 
-  await followAndWait(store);
+  await writeSubscription(store);
 
   expect(store.getState().session.storageProblem).toBe('writeFailed');
 });

@@ -1,5 +1,8 @@
 import type { SerializedError } from '@reduxjs/toolkit';
-import { UnreadableArticleError } from '../services/articles/UnreadableArticleError';
+import {
+  UnreadableArticleError,
+  type UnreadableReason,
+} from '../services/articles/UnreadableArticleError';
 import { ForumError, type ForumErrorKind } from '../services/forum/ForumError';
 
 export interface QueryError {
@@ -7,16 +10,25 @@ export interface QueryError {
   message: string;
 }
 
+export type QueryResultError = QueryError | SerializedError | undefined;
+
+const KINDS_BY_ARTICLE_REASON: Partial<Record<UnreadableReason, ForumErrorKind>> = {
+  network: 'offline',
+  timeout: 'timeout',
+  tooLarge: 'tooLarge',
+};
+
 export function createQueryError(error: unknown): QueryError {
   const message = String(error);
   if (error instanceof ForumError) return { kind: error.kind, message };
-  const isTooLarge = error instanceof UnreadableArticleError && error.reason === 'tooLarge';
-  return { kind: isTooLarge ? 'tooLarge' : 'serverError', message };
+  const articleKind =
+    error instanceof UnreadableArticleError ? KINDS_BY_ARTICLE_REASON[error.reason] : undefined;
+  return { kind: articleKind ?? 'serverError', message };
 }
 
-export function getErrorKind(
-  error: QueryError | SerializedError | undefined,
-): ForumErrorKind | undefined {
+/** A cancelled request has not failed. */
+export function getErrorKind(error: QueryResultError): ForumErrorKind | undefined {
   if (!error) return undefined;
-  return 'kind' in error ? error.kind : 'serverError';
+  if ('kind' in error) return error.kind;
+  return error.name === 'AbortError' ? undefined : 'serverError';
 }

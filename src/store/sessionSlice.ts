@@ -9,11 +9,13 @@ export interface SessionState {
   isForeground: boolean;
   syncStatus: SyncResult | 'pending';
   storageProblem: StorageProblem | null;
-  /** A new object for each rate-limited request. */
-  rateLimit: { retryDelaySeconds: number } | null;
+  /** Epoch milliseconds at which a rate-limited request is sent again. */
+  rateLimitRetryAt: number | null;
   /** Null selects all followed communities. */
   feedGroupId: string | null;
   revealedPostIds: string[];
+  /** The query cache entry of each mounted screen. An ID repeats when screens share an entry. */
+  usedEntryIds: string[];
   /** Query cache entries that no screen shows, most recently used first. */
   unusedEntryIds: string[];
 }
@@ -25,9 +27,10 @@ export const sessionSlice = createSlice({
     isForeground: true,
     syncStatus: 'pending',
     storageProblem: null,
-    rateLimit: null,
+    rateLimitRetryAt: null,
     feedGroupId: null,
     revealedPostIds: [],
+    usedEntryIds: [],
     unusedEntryIds: [],
   }),
   reducers: {

@@ -9,7 +9,7 @@ it.each([
 
   const { feed } = storedFeedSlice.reducer(
     undefined,
-    storeFeed({ listKey: 'hot', communityNames: [], posts, fetchedAt: 1 }),
+    storeFeed({ listKey: 'hot', posts, fetchedAt: 1 }),
   );
 
   expect(feed.posts).toHaveLength(expectedCount);

@@ -6,13 +6,12 @@ import {
   STORED_CONTENT_LIFETIME_MS,
 } from '../constants/limits';
 import { postSchema, type Post } from '../types/post';
-import { selectFollowedNames } from './subscriptions';
+import { selectSubscriptionFilter } from './subscriptions';
 import type { RootState } from './types';
 
 const storedFeedSchema = z.object({
   /** Identifies the sort and time range. */
   listKey: z.string(),
-  communityNames: z.array(z.string()),
   posts: z.array(postSchema),
   fetchedAt: z.number(),
 });
@@ -49,15 +48,12 @@ export const { storeFeed, deleteExpiredFeed } = storedFeedSlice.actions;
 export const selectStoredPosts = createSelector(
   [
     (state: RootState) => state.storedFeed.feed,
-    selectFollowedNames,
+    selectSubscriptionFilter,
     (_: RootState, listKey: string) => listKey,
   ],
-  (feed, followedNames, listKey): Post[] | undefined => {
+  (feed, isFollowed, listKey): Post[] | undefined => {
     if (feed?.listKey !== listKey) return undefined;
-    const unfollowedNames = feed.communityNames.filter((name) => !followedNames.has(name));
-    const posts = feed.posts.filter(
-      (post) => !unfollowedNames.includes(post.community.toLowerCase()),
-    );
+    const posts = feed.posts.filter(isFollowed);
     return posts.length > 0 ? posts : undefined;
   },
 );

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { COMMUNITY_NAME_PATTERN } from '../constants/forum';
 import { MAX_SUBSCRIPTION_COUNT } from '../constants/limits';
-import type { Collections } from '../services/sync/collections';
+import { getSubscriptionKey, type Collections } from '../services/sync/collections';
 import type { Subscription } from '../types/envelope';
+import type { Post } from '../types/post';
 import { applyEdit, selectEnvelope } from './syncedSlice';
 import type { AppThunk, RootState } from './types';
 
@@ -19,6 +20,16 @@ export const selectSubscriptions = (state: RootState): Subscription[] =>
 export const selectFollowedNames = createSelector(
   selectSubscriptions,
   (subscriptions): ReadonlySet<string> => new Set(subscriptions.map(({ name }) => name)),
+);
+
+/** Returns a predicate that is false for a post whose community was unfollowed after it loaded. */
+export const selectSubscriptionFilter = createSelector(
+  (state: RootState) => selectEnvelope(state).tombstones,
+  (tombstones) => {
+    const deletedKeys = new Set(tombstones.map(({ key }) => key));
+    return (post: Post): boolean =>
+      !deletedKeys.has(getSubscriptionKey(post.community.toLowerCase()));
+  },
 );
 
 /** How many more communities can be followed. A merge can exceed the limit. */

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { renderFreshInstall, restartApp } from '../support/renderApp';
 import { LINK_POST_TITLE } from '../support/sampleContent';
-import { openTab, returnToFeed, submitAddField } from '../support/userActions';
+import { returnToFeed, submitAddField } from '../support/screenFlows';
+import { openTab } from '../support/userActions';
 
 it('loads the posts of a community added to an empty list', async () => {
   await renderFreshInstall();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
-import { enterText, openImportScreen, pressButton } from '../support/userActions';
+import { openImportScreen } from '../support/screenFlows';
+import { enterText, pressButton } from '../support/userActions';
 
 beforeEach(async () => {
   await renderApp({ followedNames: ['books'] });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createPostThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum } from '../support/createCannedForum';
 import { renderApp } from '../support/renderApp';
-import { submitMuteRule, pressButton, pullToRefresh, returnToFeed } from '../support/userActions';
+import { returnToFeed, submitMuteRule } from '../support/screenFlows';
+import { pressButton, pullToRefresh } from '../support/userActions';
 
 const posts = [createPostThing('p1', { domain: 'news.example.com' }), createPostThing('p2')];
 

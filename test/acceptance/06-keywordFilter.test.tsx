@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createPostThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum } from '../support/createCannedForum';
 import { renderApp } from '../support/renderApp';
-import { submitMuteRule, returnToFeed } from '../support/userActions';
+import { returnToFeed, submitMuteRule } from '../support/screenFlows';
 
 const posts = [
   createPostThing('p1', { title: 'Spoiler inside' }),

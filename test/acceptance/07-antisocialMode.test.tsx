@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { emitEvent, getRequestPaths, renderApp } from '../support/renderApp';
 import { LINK_POST_TITLE, TOP_COMMENT_TEXT } from '../support/sampleContent';
+import { openSamplePost } from '../support/screenFlows';
 import { openTab, pressButton, pressControl, pressText } from '../support/userActions';
 
 const COMMENT_COUNT = '46';
@@ -52,4 +53,12 @@ it('shows no comment count in the media viewer', async () => {
 
   expect(screen.getByLabelText(/points$/)).toBeOnTheScreen();
   expect(screen.queryAllByLabelText(/comment/i)).toEqual([]);
+});
+
+it("does not offer Reddit's page of a text post, which has the comments", async () => {
+  await openSamplePost('bok001', { settings: { antisocial: true } });
+
+  await pressButton('Post options');
+
+  expect(screen.queryByText('Open in browser')).toBeNull();
 });

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createCommentThing, createPostThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum } from '../support/createCannedForum';
-import { openCannedThread } from '../support/openScreens';
 import { renderApp } from '../support/renderApp';
+import { openCannedThread } from '../support/screenFlows';
 import { pressButton, runAccessibilityAction } from '../support/userActions';
 
 const getHoursAgo = (hourCount: number) => Date.now() / 1000 - hourCount * 3600;

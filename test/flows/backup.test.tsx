@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createMuteRule } from '../support/factories';
-import { importFile } from '../support/openScreens';
 import { type AppOptions, renderApp } from '../support/renderApp';
+import { importFile } from '../support/screenFlows';
 import { openTab, pressButton } from '../support/userActions';
 
 const DATA: AppOptions = {
@@ -62,4 +62,14 @@ it.each([
   await importFile(changeBackup(await exportFile('Export a backup')));
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('restores the settings of a backup beside one changed on the new device', async () => {
+  await importFile(await exportFile('Export a backup'), { settings: { theme: 'dark' } });
+
+  await pressButton('Restore backup');
+  await openTab('Settings');
+
+  expect(screen.getByRole('radio', { name: 'Teal' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });

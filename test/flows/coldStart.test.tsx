@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
-import { waitForMs } from '../../dev/fakes/waitForMs';
 import { commentImageRenderer } from '../../src/services/device/commentImageRenderer';
 import { LazyWebView } from '../../src/services/device/LazyWebView';
+import { waitForMs } from '../../src/utils/waitForMs';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { IMAGE_POST_TITLE } from '../support/sampleContent';
 

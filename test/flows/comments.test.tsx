@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { createCommentThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum, delayResponses } from '../support/createCannedForum';
-import { openCannedThread, openSamplePost } from '../support/openScreens';
-import { type AppOptions, emitEvent, renderApp } from '../support/renderApp';
+import { createNames } from '../support/factories';
+import {
+  advanceTime,
+  type AppOptions,
+  emitEvent,
+  getRequestPaths,
+  renderApp,
+} from '../support/renderApp';
 import { LINK_POST_TITLE, REPLY_TEXT, TOP_COMMENT_TEXT } from '../support/sampleContent';
+import { openCannedThread, openSamplePost } from '../support/screenFlows';
 import {
   longPressText,
   pressButton,
@@ -128,4 +135,48 @@ it.each([
   await openSamplePost(postId);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('cancels the request of a thread that the reader leaves', async () => {
+  const device = await renderApp({
+    forum: jest
+      .fn()
+      .mockImplementationOnce(createCannedForum())
+      .mockReturnValue({ status: 429, body: {} }),
+  });
+  await pressText('Post p1');
+
+  await pressButton('Back');
+  await advanceTime(20_000);
+
+  expect(getRequestPaths(device)).toEqual(['/r/science/hot.json', '/comments/p1.json']);
+});
+
+it('loads a thread whose earlier request was cancelled', async () => {
+  const forum = createCannedForum({ comments: [createCommentThing('c1')] });
+  await renderApp({
+    forum: jest
+      .fn(forum)
+      .mockImplementationOnce(forum)
+      .mockImplementationOnce(delayResponses(forum, 10_000)),
+  });
+  await pressText('Post p1');
+  await pressButton('Back');
+
+  await pressText('Post p1');
+
+  expect(screen.getByText('Comment c1')).toBeOnTheScreen();
+});
+
+it('reveals no spoiler in a recycled row', async () => {
+  await openCannedThread(
+    createNames(100, 'c').map((id) =>
+      createCommentThing(id, { body_html: `<span class="md-spoiler-text">${id}</span>` }),
+    ),
+  );
+  await pressText('c000');
+
+  await scrollToRow(60, 'comment-list');
+
+  expect(screen.queryAllByLabelText(/c0[1-9]\d/)).toEqual([]);
 });

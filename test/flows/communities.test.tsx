@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createNames } from '../support/factories';
-import { openAppUrl } from '../support/openScreens';
 import { renderApp, renderFreshInstall } from '../support/renderApp';
 import { IMAGE_POST_TITLE, LINK_POST_TITLE } from '../support/sampleContent';
+import { openAppUrl, submitAddField } from '../support/screenFlows';
 import {
   enterText,
   openTab,
   pressButton,
   runAccessibilityAction,
-  submitAddField,
+  scrollToRow,
 } from '../support/userActions';
 
 function getListedNames() {
@@ -116,4 +116,23 @@ describe('a community', () => {
 
     expect(screen.getByText("This community isn't available")).toBeOnTheScreen();
   });
+});
+
+it('follows a typed name when its check gets no answer', async () => {
+  await renderFreshInstall({ forum: () => new Promise(() => undefined) });
+
+  await submitAddField('books');
+
+  expect(await screen.findByText('Following books')).toBeOnTheScreen();
+});
+
+it('removes an unfollowed community from a scrolled feed', async () => {
+  await renderApp({ followedNames: ['science', 'aww'] });
+  await scrollToRow(1);
+  await openTab('Communities');
+
+  await runAccessibilityAction(screen.getByLabelText('aww'), 'Unfollow');
+  await openTab('Feed');
+
+  expect(screen.queryByText(IMAGE_POST_TITLE)).toBeNull();
 });

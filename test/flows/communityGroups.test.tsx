@@ -8,13 +8,13 @@ import {
   renderFreshInstall,
 } from '../support/renderApp';
 import { LINK_POST_TITLE } from '../support/sampleContent';
+import { submitAddField } from '../support/screenFlows';
 import {
   enterText,
   openTab,
   pressButton,
   pressControl,
   runAccessibilityAction,
-  submitAddField,
 } from '../support/userActions';
 
 const followedNames = ['aww', 'books', 'science'];

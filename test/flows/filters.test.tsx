@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { createCommentThing, createPostThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum, createPagedForum } from '../support/createCannedForum';
 import { createMuteRule, createNames } from '../support/factories';
-import { openAppUrl, openCannedThread } from '../support/openScreens';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { openAppUrl, openCannedThread, submitMuteRule } from '../support/screenFlows';
 import {
-  submitMuteRule,
   enterText,
   longPressText,
   pressButton,
@@ -203,6 +202,12 @@ describe('reliability ratings', () => {
     await pressButton('Mixed reliability');
 
     expect(screen.getByText('Opinion-heavy')).toBeOnTheScreen();
+  });
+
+  it('shows the badge of an image on a rated site', async () => {
+    await renderPost({ url: 'https://site.example/a.jpg' });
+
+    expect(screen.getByText('Mixed')).toBeOnTheScreen();
   });
 
   it.each([{ is_self: true }, { domain: 'unknown.example' }])(

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCommentThing } from '../../dev/fakes/redditBodies';
 import { createMuteRule } from '../support/factories';
-import { openCannedThread } from '../support/openScreens';
+import { openCannedThread } from '../support/screenFlows';
 import { enterText, pressButton, pressText } from '../support/userActions';
 
 const ACTIVE_STYLE = { backgroundColor: '#FFB43B' };
@@ -77,4 +77,14 @@ it('removes the highlights on Close', async () => {
   await pressButton('Close');
 
   expect(screen.queryByText('RIVER')).toBeNull();
+});
+
+it('expands the only match again on "Next match"', async () => {
+  await openCannedThread(comments);
+  await findText('second');
+  await pressText('Comment c1');
+
+  await pressButton('Next match');
+
+  expect(screen.getByText('A second RIVER')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createNames } from '../support/factories';
-import { importFile } from '../support/openScreens';
 import { renderApp } from '../support/renderApp';
-import { enterText, openImportScreen, pressButton, pressControl } from '../support/userActions';
+import { importFile, openImportScreen } from '../support/screenFlows';
+import { enterText, pressButton, pressControl } from '../support/userActions';
 
 it('lists the communities of a picked file', async () => {
   await importFile('subreddit\naww\nbooks\n');

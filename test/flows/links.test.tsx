@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { createCommentThing } from '../../dev/fakes/redditBodies';
-import { openAppUrl, openCannedThread } from '../support/openScreens';
 import { type AppOptions, emitEvent, renderApp } from '../support/renderApp';
 import {
   LINK_POST_TITLE,
@@ -8,7 +7,8 @@ import {
   REPLY_TEXT,
   TOP_COMMENT_TEXT,
 } from '../support/sampleContent';
-import { pressButton, pressText, submitAddField } from '../support/userActions';
+import { openAppUrl, openCannedThread, submitAddField } from '../support/screenFlows';
+import { pressButton, pressText } from '../support/userActions';
 
 async function openCommentLink(href: string, options?: AppOptions) {
   const device = await openCannedThread(

@@ -1,17 +1,23 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { createCommentThing, createPostThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum } from '../support/createCannedForum';
-import { openCannedThread } from '../support/openScreens';
 import { restartApp } from '../support/renderApp';
-import { openTab, pressButton, pressControl, pressText } from '../support/userActions';
+import { openCannedThread } from '../support/screenFlows';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  pressText,
+  pullToRefresh,
+} from '../support/userActions';
 
-const HOUR_MS = 3_600_000;
 const oldComment = createCommentThing('c1');
 
 /** Reads a thread, then restarts an hour later, when it has 12 more comments. */
 async function returnAfterNewComments() {
   const device = await openCannedThread([oldComment]);
-  jest.setSystemTime(Date.now() + HOUR_MS);
+  jest.setSystemTime(Date.now() + millisecondsInHour);
   const forum = createCannedForum({
     posts: [createPostThing('p1', { num_comments: 14 })],
     comments: [oldComment, createCommentThing('c2', { created_utc: Date.now() / 1000 - 60 })],
@@ -57,4 +63,18 @@ it('shows no count in antisocial mode', async () => {
   await openTab('Feed');
 
   expect(screen.queryByText('+12')).toBeNull();
+});
+
+it('requests a cached thread again when the feed shows new comments', async () => {
+  const posts = [createPostThing('p1')];
+  const comments = [oldComment];
+  await openCannedThread(comments, { forum: createCannedForum({ posts, comments }) });
+  await pressButton('Back');
+  posts[0] = createPostThing('p1', { num_comments: 3 });
+  comments.push(createCommentThing('c2'));
+  await pullToRefresh();
+
+  await pressText('Post p1');
+
+  expect(screen.getByText('Comment c2')).toBeOnTheScreen();
 });

@@ -1,17 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { FakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createPostThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum, createPagedForum, delayResponses } from '../support/createCannedForum';
 import { advanceTime, emitEvent, renderApp, restartApp } from '../support/renderApp';
-import {
-  pressButton,
-  pullToRefresh,
-  returnToFeed,
-  scrollToRow,
-  submitAddField,
-} from '../support/userActions';
+import { returnToFeed, submitAddField } from '../support/screenFlows';
+import { pressButton, pullToRefresh, scrollToRow } from '../support/userActions';
 
-const HOUR_MS = 3_600_000;
 const RESPONSE_DELAY_MS = 10_000;
 const newerForum = createCannedForum({ posts: [createPostThing('newer')] });
 
@@ -112,7 +107,7 @@ describe('a cold start', () => {
   });
 
   it('deletes a stored feed older than 48 hours', async () => {
-    jest.setSystemTime(Date.now() + 49 * HOUR_MS);
+    jest.setSystemTime(Date.now() + 49 * millisecondsInHour);
 
     await restartApp(device, { isOnline: false });
 

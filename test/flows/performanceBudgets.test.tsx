@@ -3,8 +3,8 @@ import { Parser } from 'htmlparser2';
 import { createCommentThing } from '../../dev/fakes/redditBodies';
 import { createCannedForum, createPagedForum, delayResponses } from '../support/createCannedForum';
 import { createMuteRule, createNames } from '../support/factories';
-import { openCannedThread } from '../support/openScreens';
 import { advanceTime, emitEvent, getRequestPaths, renderApp } from '../support/renderApp';
+import { openCannedThread } from '../support/screenFlows';
 import { pressButton, pressControl, pressText, scrollToRow } from '../support/userActions';
 
 const createComments = (count: number) =>
@@ -116,4 +116,15 @@ it('keeps only the 10 most recently closed threads in the cache', async () => {
   }
 
   expect(getRequestPaths(device).slice(-2)).toEqual(['/comments/p010.json', '/comments/p000.json']);
+});
+
+it('does not evict a feed that shared its cache entry with a closed screen', async () => {
+  const device = await renderApp({ forum: createCannedForum() });
+
+  for (const path of ['r/science', ...createNames(11, 'comments/p')]) {
+    await emitEvent(() => device.receiveUrl(`wallflower://${path}`));
+    await pressButton('Back');
+  }
+
+  expect(getRequestPaths(device).filter((path) => path.endsWith('hot.json'))).toHaveLength(1);
 });

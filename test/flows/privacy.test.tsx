@@ -2,16 +2,14 @@ import type { FakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createFakeSyncStore } from '../../dev/fakes/createFakeSyncStore';
 import { renderFreshInstall } from '../support/renderApp';
 import { LINK_POST_TITLE, REPLY_TEXT } from '../support/sampleContent';
+import { returnToFeed, submitAddField, submitMuteRule } from '../support/screenFlows';
 import {
-  submitMuteRule,
   enterText,
   longPressText,
   openTab,
   pressButton,
   pressControl,
   pressText,
-  returnToFeed,
-  submitAddField,
 } from '../support/userActions';
 
 const CLIENT_ID = 'test-client-id';
@@ -85,9 +83,9 @@ it('sends no credentials to the opened site', () => {
 });
 
 it('writes nothing to Reddit', () => {
-  const writes = device.requests.filter(({ config }) => config.method !== 'get');
+  const nonGetRequests = device.requests.filter(({ config }) => config.method !== 'get');
 
-  expect(writes.map(({ url }) => url.pathname)).toEqual(['/api/v1/access_token']);
+  expect(nonGetRequests.map(({ url }) => url.pathname)).toEqual(['/api/v1/access_token']);
 });
 
 it.each([

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeSyncStore } from '../../dev/fakes/createFakeSyncStore';
 import { createMuteRule, createNames } from '../support/factories';
-import { openSamplePost } from '../support/openScreens';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { IMAGE_POST_TITLE, LINK_POST_TITLE, LONG_POST_TITLE } from '../support/sampleContent';
+import { openSamplePost } from '../support/screenFlows';
 import { longPressText, pressButton } from '../support/userActions';
 
 const savedPosts = [{ id: 'bok001' }];

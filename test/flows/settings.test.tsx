@@ -3,7 +3,8 @@ import { createFakeSyncStore } from '../../dev/fakes/createFakeSyncStore';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createCannedForum } from '../support/createCannedForum';
 import { type AppOptions, createDevice, emitEvent, renderApp } from '../support/renderApp';
-import { openTab, pressButton, pressControl, returnToFeed } from '../support/userActions';
+import { returnToFeed } from '../support/screenFlows';
+import { openTab, pressButton, pressControl } from '../support/userActions';
 
 async function openSettings(options?: AppOptions) {
   await renderApp({ forum: createCannedForum(), ...options });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCommentThing } from '../../dev/fakes/redditBodies';
-import { openCannedThread } from '../support/openScreens';
 import type { AppOptions } from '../support/renderApp';
+import { openCannedThread } from '../support/screenFlows';
 import { longPressText, pressButton, pressControl } from '../support/userActions';
 
 const reply = createCommentThing('c2', {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeSummariser } from '../../dev/fakes/createFakeSummariser';
 import type { Summariser } from '../../src/types/summariser';
-import { openSamplePost } from '../support/openScreens';
 import { renderApp } from '../support/renderApp';
 import { LINK_POST_TITLE } from '../support/sampleContent';
+import { openSamplePost } from '../support/screenFlows';
 import { longPressText, pressButton, pressControl } from '../support/userActions';
 
 const BULLETS = ['First point', 'Second point', 'Third point'];

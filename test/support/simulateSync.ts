@@ -4,7 +4,7 @@ import {
   type FakeCloud,
 } from '../../dev/fakes/createFakeSyncStore';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
-import { waitForMs } from '../../dev/fakes/waitForMs';
+import { waitForMs } from '../../src/utils/waitForMs';
 import { addMuteRule, deleteMuteRule } from '../../src/store/mutes';
 import { savePost, unsavePost } from '../../src/store/savedPosts';
 import { followCommunities, unfollowCommunity } from '../../src/store/subscriptions';

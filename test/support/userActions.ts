@@ -52,27 +52,3 @@ export async function scrollToRow(rowIndex: number, listId = 'post-list') {
 export function pullToRefresh(listId = 'post-list') {
   return emitEvent(screen.getByTestId(listId).props.refreshControl.props.onRefresh);
 }
-
-export async function submitMuteRule(list: RegExp, fieldLabel: string, value: string) {
-  await openTab('Settings');
-  await pressButton(list);
-  await enterText(fieldLabel, value);
-  await pressButton('Add');
-}
-
-export async function returnToFeed() {
-  await pressButton('Back');
-  await openTab('Feed');
-}
-
-export async function openImportScreen() {
-  await openTab('Communities');
-  await pressButton('Import');
-}
-
-export async function submitAddField(text: string, buttonName = 'Add') {
-  await openTab('Communities');
-  await pressButton('Add');
-  await enterText('Name or Reddit link', text);
-  await pressButton(buttonName);
-}

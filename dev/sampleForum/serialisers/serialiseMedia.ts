@@ -42,29 +42,33 @@ export function serialisePreview(
   fileName: MediaFileName,
   resolveMediaUrl: MediaUrlResolver,
 ): JsonObject {
-  const still = { url: resolveMediaUrl(getStillFileName(fileName)), ...MEDIA_SIZES[fileName] };
-  const original = { ...still, url: resolveMediaUrl(fileName) };
+  const stillFrame = { url: resolveMediaUrl(getStillFileName(fileName)), ...MEDIA_SIZES[fileName] };
+  const original = { ...stillFrame, url: resolveMediaUrl(fileName) };
   const image = {
     id: getMediaId(fileName),
-    source: still,
-    resolutions: createResolutions(still),
+    source: stillFrame,
+    resolutions: createResolutions(stillFrame),
     variants: isAnimation(fileName)
       ? { gif: { source: original, resolutions: createResolutions(original) } }
       : {},
   };
-  return { thumbnail: still.url, preview: { images: [image], enabled: true } };
+  return { thumbnail: stillFrame.url, preview: { images: [image], enabled: true } };
 }
 
 export function serialiseMediaMetadata(
   fileName: MediaFileName,
   resolveMediaUrl: MediaUrlResolver,
 ): JsonObject {
-  const still = { url: resolveMediaUrl(getStillFileName(fileName)), ...MEDIA_SIZES[fileName] };
-  const size = { x: still.width, y: still.height };
+  const stillFrame = { url: resolveMediaUrl(getStillFileName(fileName)), ...MEDIA_SIZES[fileName] };
+  const size = { x: stillFrame.width, y: stillFrame.height };
   const commonFields = {
     id: getMediaId(fileName),
     status: 'valid',
-    p: createResolutions(still).map(({ url, width, height }) => ({ u: url, x: width, y: height })),
+    p: createResolutions(stillFrame).map(({ url, width, height }) => ({
+      u: url,
+      x: width,
+      y: height,
+    })),
   };
   return isAnimation(fileName)
     ? {
@@ -73,7 +77,7 @@ export function serialiseMediaMetadata(
         m: 'image/gif',
         s: { ...size, gif: resolveMediaUrl(fileName) },
       }
-    : { ...commonFields, e: 'Image', m: 'image/webp', s: { ...size, u: still.url } };
+    : { ...commonFields, e: 'Image', m: 'image/webp', s: { ...size, u: stillFrame.url } };
 }
 
 export function serialiseGallery(

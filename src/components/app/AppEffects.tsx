@@ -16,7 +16,6 @@ export function AppEffects(): null {
   const { closeSheet } = useSheet();
   const openLink = useOpenLink();
   const showToast = useShowToast();
-  const rateLimit = useAppSelector((state) => state.session.rateLimit);
   const storageProblem = useAppSelector((state) => state.session.storageProblem);
 
   const handleIncomingUrl = useEffectEvent((url: string) => {
@@ -25,11 +24,6 @@ export function AppEffects(): null {
     openLink(url);
   });
   useEffect(() => systemLinks.subscribe((url) => handleIncomingUrl(url)), [systemLinks]);
-
-  useEffect(() => {
-    if (rateLimit)
-      showToast(t('errors.busy.retrying', { count: Math.ceil(rateLimit.retryDelaySeconds) }));
-  }, [rateLimit, showToast, t]);
 
   useEffect(() => {
     if (storageProblem) showToast(t(`sync.${storageProblem}.title`));

@@ -3,13 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { commonStyles } from '../../styles/commonStyles';
+import { spacing } from '../../styles/tokens';
 import type { Post } from '../../types/post';
 import { PostByline } from '../posts/PostByline';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 /** Replaces the post above a thread rooted at one comment, so that the comment is in view. */
-export function PartialThreadHeader({ post }: { post: Post }): ReactNode {
+export function PartialThreadHeader({
+  post,
+  previousVisitAt,
+}: {
+  post: Post;
+  previousVisitAt: number | null;
+}): ReactNode {
   const { t } = useTranslation();
   const { pushScreen } = useAppNavigation();
   return (
@@ -19,10 +26,11 @@ export function PartialThreadHeader({ post }: { post: Post }): ReactNode {
         message={t('comments.partialThread')}
         action={{
           label: t('comments.viewAll'),
-          onPress: () => pushScreen('Post', { postId: post.id, initialPost: post }),
+          onPress: () =>
+            pushScreen('Post', { postId: post.id, initialPost: post, previousVisitAt }),
         }}
       />
-      <View style={[commonStyles.paddedColumn, { gap: 4 }]}>
+      <View style={[commonStyles.paddedColumn, { gap: spacing.xs }]}>
         <View style={commonStyles.row}>
           <PostByline post={post} showsCommunity />
         </View>

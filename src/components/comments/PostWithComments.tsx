@@ -17,7 +17,7 @@ import { selectThreadVisitsById } from '../../store/historySlice';
 import { commonStyles } from '../../styles/commonStyles';
 import { spacing } from '../../styles/tokens';
 import type { CommentSort } from '../../types/settings';
-import { OfflineNotice } from '../app/OfflineNotice';
+import { ConnectionNotice } from '../app/ConnectionNotice';
 import { PostDetail } from '../posts/PostDetail';
 import { PostScreenHeader } from '../posts/PostScreenHeader';
 import { BottomInset } from '../ui/BottomInset';
@@ -42,17 +42,17 @@ export function PostWithComments(route: StackRoutes['Post']): ReactNode {
   const { bottom } = useSafeAreaInsets();
 
   // Both values are fixed when the screen opens, so that other threads in the stack stay as they are.
-  const storedVisitAt = useAppSelector(
-    (state) => selectThreadVisitsById(state).get(postId)?.visitedAt ?? null,
-  );
-  const [previousVisitAt] = useState(
-    route.previousVisitAt === undefined ? storedVisitAt : route.previousVisitAt,
+  const [previousVisit] = useState(
+    useAppSelector((state) => selectThreadVisitsById(state).get(postId)),
   );
   const [defaultSort, setDefaultSort] = useSetting('commentSort');
   const [sort, setSort] = useState(defaultSort);
 
+  const { previousVisitAt = previousVisit?.visitedAt ?? null } = route;
+  const hasNewComments =
+    (initialPost?.numComments ?? 0) > (previousVisit?.commentCount ?? Infinity);
   const query = useMemo(() => ({ postId, commentId, sort }), [postId, commentId, sort]);
-  const threadState = useThread(query);
+  const threadState = useThread(query, hasNewComments);
   const { thread, isRefreshing, startRefresh } = threadState;
   const post = threadState.post ?? initialPost;
   const [getBlocks] = useState(createCommentBodyCache);
@@ -60,7 +60,7 @@ export function PostWithComments(route: StackRoutes['Post']): ReactNode {
   const search = useThreadSearch(thread?.comments, getBlocks);
   const { listRef, scrollToNextTopLevelComment, ...collapseActions } = useThreadScrolling(
     threadRows,
-    search.activeMatch,
+    search,
   );
   const renderRow = useRenderThreadRow({
     query,
@@ -92,7 +92,7 @@ export function PostWithComments(route: StackRoutes['Post']): ReactNode {
       ) : (
         <FindBar search={search} />
       )}
-      <OfflineNotice />
+      <ConnectionNotice />
       <FlashList
         ref={listRef}
         testID="comment-list"
@@ -106,7 +106,11 @@ export function PostWithComments(route: StackRoutes['Post']): ReactNode {
         ListHeaderComponent={
           post && (
             <>
-              {commentId ? <PartialThreadHeader post={post} /> : <PostDetail post={post} />}
+              {commentId ? (
+                <PartialThreadHeader post={post} previousVisitAt={previousVisitAt} />
+              ) : (
+                <PostDetail post={post} />
+              )}
               <CommentsHeading sort={sort} onSortChange={changeSort} />
             </>
           )

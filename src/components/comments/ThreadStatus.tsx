@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ThreadState } from '../../hooks/useThread';
-import { PostErrorMessage } from '../app/ForumErrorMessage';
+import { ForumErrorMessage } from '../app/ForumErrorMessage';
 import { StatusMessage } from '../ui/StatusMessage';
 import { TextSkeleton } from '../ui/TextSkeleton';
 
@@ -28,7 +28,12 @@ export function ThreadStatus({
     );
   }
   return errorKind ? (
-    <PostErrorMessage kind={errorKind} onRetry={retryRequest} placement={placement} />
+    <ForumErrorMessage
+      subject="post"
+      kind={errorKind}
+      onRetry={retryRequest}
+      placement={placement}
+    />
   ) : (
     <TextSkeleton paragraphCount={5} />
   );

@@ -61,12 +61,11 @@ export function CommunitySearchResults({ searchText }: { searchText: string }): 
   const {
     currentData: communities,
     error,
-    isError,
     isFetching,
     refetch,
   } = useSearchCommunitiesQuery(searchText);
   const errorKind = getErrorKind(error);
-  useRetryOnReconnect(isError, refetch);
+  useRetryOnReconnect(error, refetch);
 
   if (errorKind && !isFetching)
     return <ForumErrorMessage kind={errorKind} onRetry={() => void refetch()} placement="inline" />;

@@ -13,11 +13,12 @@ interface HomeFeedProps {
 export function HomeFeed({ communityNames, groupId }: HomeFeedProps): ReactNode {
   const [sort, setSort] = useSetting('feedSort');
   const [topRange, setTopRange] = useSetting('topRange');
+  const activeRange = sort === 'top' ? topRange : undefined;
   const query = useMemo(
-    () => ({ communityNames, sort, topRange }),
-    [communityNames, sort, topRange],
+    () => ({ communityNames, sort, topRange: activeRange }),
+    [communityNames, sort, activeRange],
   );
-  const listKey = `${groupId ?? 'all'}/${sort}/${topRange}`;
+  const listKey = `${groupId ?? 'all'}/${sort}/${activeRange ?? ''}`;
   const postPages = useHomeFeedPages(query, listKey, groupId === undefined);
 
   return (

@@ -4,6 +4,7 @@ import { useConcealment } from '../../hooks/useConcealment';
 import type { Post } from '../../types/post';
 import { MediaPreview } from '../media/MediaPreview';
 import { LinkCard } from './LinkCard';
+import { MediaSourceLabel } from './MediaSourceLabel';
 import { PollResults } from './PollResults';
 
 interface PostAttachmentProps {
@@ -23,13 +24,16 @@ export function PostAttachment({
   const { concealment } = useConcealment(post);
   if (post.media.type !== 'none') {
     return (
-      <MediaPreview
-        items={post.media.items}
-        width={width}
-        concealment={concealment}
-        onPress={openers.media}
-        onLongPress={onLongPress}
-      />
+      <>
+        <MediaPreview
+          items={post.media.items}
+          width={width}
+          concealment={concealment}
+          onPress={openers.media}
+          onLongPress={onLongPress}
+        />
+        <MediaSourceLabel post={post} />
+      </>
     );
   }
   if (!post.isSelf)

@@ -12,6 +12,7 @@ import { radius, spacing } from '../../styles/tokens';
 import type { Post } from '../../types/post';
 import type { ListView } from '../../types/settings';
 import { memoiseByObject } from '../../utils/memoiseByObject';
+import { ConnectionNotice } from '../app/ConnectionNotice';
 import { BottomInset } from '../ui/BottomInset';
 import { PillButton } from '../ui/PillButton';
 import { ThemedRefreshControl } from '../ui/ThemedRefreshControl';
@@ -42,10 +43,10 @@ export function PostList({
 }: PostListProps): ReactNode {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Post>>(null);
-  const { isReading, listHandlers } = useListActivity();
+  const { isTouchedOrScrolled, listHandlers } = useListActivity();
   const { posts, firstPage, listEnd, hasNewPosts, showNewPosts, handleEndReached } = usePostList(
     postPages,
-    { view, listKey, isReading },
+    { view, listKey, isTouchedOrScrolled },
   );
   const isListEmpty = posts.length === 0;
 
@@ -70,7 +71,9 @@ export function PostList({
 
   return (
     <>
-      <PostListNotice postPages={postPages} hasPosts={!isListEmpty} />
+      <ConnectionNotice>
+        <PostListNotice postPages={postPages} hasPosts={!isListEmpty} />
+      </ConnectionNotice>
       <View style={commonStyles.fill}>
         <FlashList
           ref={listRef}

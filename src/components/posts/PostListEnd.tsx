@@ -48,7 +48,7 @@ export function PostListEnd({
       return (
         <ForumErrorMessage
           kind={postPages.errorKind ?? 'serverError'}
-          onRetry={postPages.retryRequest}
+          onRetry={postPages.hasNextPage ? postPages.loadNextPage : postPages.retryRequest}
           placement={placement}
         />
       );

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { PostPages } from '../../hooks/usePostPages';
-import { OfflineNotice } from '../app/OfflineNotice';
 import { Notice } from '../ui/Notice';
 
 /** Explains why the posts on screen are outdated or incomplete. */
@@ -16,12 +14,10 @@ export function PostListNotice({
 }): ReactNode {
   const { t } = useTranslation();
   const { pushScreen } = useAppNavigation();
-  const isOnline = useAppSelector((state) => state.session.isOnline);
   const { pages, errorKind, isNextPageError, startRefresh } = postPages;
   const failedCommunityCount = pages?.[0]?.failedCommunityCount;
   const retryAction = { label: t('common.retry'), onPress: startRefresh };
 
-  if (!isOnline) return <OfflineNotice />;
   if (errorKind && hasPosts && !isNextPageError) {
     const accessAction = { label: t('access.title'), onPress: () => pushScreen('RedditAccess') };
     return (

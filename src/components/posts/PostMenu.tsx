@@ -5,7 +5,9 @@ import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMuteActions } from '../../hooks/useMuteActions';
 import { useSaveAction } from '../../hooks/useSaveAction';
+import { useSetting } from '../../hooks/useSetting';
 import { useSystemActions } from '../../hooks/useSystemActions';
+import { parseRedditUrl } from '../../services/forum/parseRedditUrl';
 import { getPostUrl } from '../../services/forum/shareUrls';
 import { markPostVisited } from '../../store/historySlice';
 import type { Post } from '../../types/post';
@@ -26,6 +28,8 @@ export function PostMenu({ post, onOpenPost }: PostMenuProps): ReactNode {
   const { shareUrl } = useSystemActions();
   const readingActions = usePostReadingActions(post);
   const saveAction = useSaveAction(post.id);
+  const [isAntisocial] = useSetting('antisocial');
+  const isThreadPageHidden = isAntisocial && parseRedditUrl(post.url) !== null;
 
   function openInBrowser(): void {
     dispatch(markPostVisited(post.id));
@@ -55,7 +59,11 @@ export function PostMenu({ post, onOpenPost }: PostMenuProps): ReactNode {
           label: t('filters.muteDomain'),
           onPress: () => muteValue('domain', post.domain),
         },
-        { icon: 'compass-outline', label: t('browser.openInBrowser'), onPress: openInBrowser },
+        !isThreadPageHidden && {
+          icon: 'compass-outline',
+          label: t('browser.openInBrowser'),
+          onPress: openInBrowser,
+        },
       ]}
     />
   );

@@ -15,6 +15,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import { DomainLabel } from './DomainLabel';
+import { MediaSourceLabel } from './MediaSourceLabel';
 import { PostAttachment } from './PostAttachment';
 import { PostByline } from './PostByline';
 import { PostStatistics } from './PostStatistics';
@@ -86,6 +87,7 @@ function CompactBody(props: PostRowContentProps): ReactNode {
       <View style={[commonStyles.fill, styles.text]}>
         <PostTitle {...props} />
         {!post.isSelf && post.media.type === 'none' && <DomainLabel domain={post.domain} />}
+        <MediaSourceLabel post={post} />
         <PostStatistics post={post}>
           <PostTags post={post} />
         </PostStatistics>

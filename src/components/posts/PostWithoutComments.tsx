@@ -5,8 +5,8 @@ import { useRetryOnReconnect } from '../../hooks/useRetryOnReconnect';
 import type { StackRoutes } from '../../navigation/routes';
 import { useGetPostsByIdQuery } from '../../store/forumApi';
 import { getErrorKind } from '../../store/queryError';
-import { PostErrorMessage } from '../app/ForumErrorMessage';
-import { OfflineNotice } from '../app/OfflineNotice';
+import { ForumErrorMessage } from '../app/ForumErrorMessage';
+import { ConnectionNotice } from '../app/ConnectionNotice';
 import { BottomInset } from '../ui/BottomInset';
 import { TextSkeleton } from '../ui/TextSkeleton';
 import { PostDetail } from './PostDetail';
@@ -14,21 +14,22 @@ import { PostScreenHeader } from './PostScreenHeader';
 
 /** The post screen in antisocial mode, which never requests the thread. */
 export function PostWithoutComments({ postId, initialPost }: StackRoutes['Post']): ReactNode {
-  const { data, error, isError, isFetching, refetch } = useGetPostsByIdQuery(
+  const { data, error, isFetching, refetch } = useGetPostsByIdQuery(
     initialPost ? skipToken : [postId],
   );
   const post = initialPost ?? data?.[0];
-  useRetryOnReconnect(isError, refetch);
+  useRetryOnReconnect(error, refetch);
 
   return (
     <>
       <PostScreenHeader post={post} />
-      <OfflineNotice />
+      <ConnectionNotice />
       <ScrollView>
         {post && <PostDetail post={post} />}
         {!post && isFetching && <TextSkeleton paragraphCount={3} />}
         {!post && !isFetching && (
-          <PostErrorMessage
+          <ForumErrorMessage
+            subject="post"
             kind={getErrorKind(error) ?? 'unavailable'}
             onRetry={() => void refetch()}
           />

@@ -17,6 +17,7 @@ it.each([
   ['See (www.site.example)', 'See ([link])'],
   ['See site.example/path', 'See [link]'],
   ['<a href="https://site.example">the study</a>', 'the study'],
+  ['詳細はhttps://site.example/aを見て', '詳細は[link]を見て'],
   ['It costs 3.50/hour', 'It costs 3.50/hour'],
   ['<ol><li>One</li><li>Two</li></ol>', '1. One\n2. Two'],
   ['<img src="https://i.redd.it/a.png">', '[image]'],

@@ -11,8 +11,9 @@ interface CardTextOptions {
   placeholders: { spoiler: string; link: string; username: string; media: string };
 }
 
-/** Excludes trailing punctuation, which belongs to the sentence. */
-const URL_PATTERN = /\b(?:https?:\/\/|www\.|[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}\/)\S*[^\s.,;:!?)”]/gi;
+/** Ends before trailing punctuation, and before CJK text, which follows a URL without a space. */
+const URL_PATTERN =
+  /\b(?:https?:\/\/|www\.|[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}\/)[^\s\u2E80-\uFFEF]*[^\s\u2E80-\uFFEF.,;:!?)”]/gi;
 const MENTION_PATTERN = /(?<![\w/])\/?u\/[\w-]{3,20}/gi;
 
 export function hasSpoiler(comment: Comment): boolean {
@@ -21,17 +22,26 @@ export function hasSpoiler(comment: Comment): boolean {
   );
 }
 
+/** Replaces every URL in `text`, and every mention when usernames are hidden. */
+export function redactText(
+  text: string,
+  { hideUsernames, placeholders }: Pick<CardTextOptions, 'hideUsernames' | 'placeholders'>,
+): string {
+  return text
+    .replace(URL_PATTERN, () => placeholders.link)
+    .replace(MENTION_PATTERN, (mention) => (hideUsernames ? placeholders.username : mention));
+}
+
 /** Returns the readable text of `comment` without any URL. */
 export function getCardText(
   comment: Pick<Comment, 'bodyHtml' | 'inlineMedia'>,
-  { maxLength, revealSpoilers, hideUsernames, placeholders }: CardTextOptions,
+  options: CardTextOptions,
 ): string {
+  const { maxLength, revealSpoilers, placeholders } = options;
   const blocks = parseRichText(comment.bodyHtml, comment.inlineMedia);
   const text = convertToPlainText(blocks, {
     revealSpoilers,
     spoilerPlaceholder: placeholders.spoiler,
-  })
-    .replace(URL_PATTERN, () => placeholders.link)
-    .replace(MENTION_PATTERN, (mention) => (hideUsernames ? placeholders.username : mention));
-  return truncateText(text, maxLength) || placeholders.media;
+  });
+  return truncateText(redactText(text, options), maxLength) || placeholders.media;
 }

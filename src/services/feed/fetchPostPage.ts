@@ -17,6 +17,8 @@ export interface PostPage {
   posts: Post[];
   nextCursor: PageCursor | null;
   failedCommunityCount?: number;
+  /** Epoch milliseconds. Set on the pages of a listing. */
+  fetchedAt?: number;
 }
 
 async function fetchPageById(
@@ -60,6 +62,7 @@ export async function fetchPostPage(
   );
   return {
     ...page,
+    fetchedAt: Date.now(),
     nextCursor: remainingChunks.length > 0 ? { feedChunks: remainingChunks } : null,
   };
 }

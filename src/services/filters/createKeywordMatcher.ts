@@ -61,15 +61,21 @@ function containsWholeWord(foldedText: string, keyword: string): boolean {
 /**
  * Returns a predicate that is true when a text contains one of `keywords` as whole words. One pass
  * over the text selects the keywords that can occur in it, and only those are searched for.
+ * When the text is markup, they are searched for in the result of `getRenderedText`.
  */
-export function createKeywordMatcher(keywords: readonly string[]): (text: string) => boolean {
+export function createKeywordMatcher(
+  keywords: readonly string[],
+): (text: string, getRenderedText?: () => string) => boolean {
   const keywordIndex = createKeywordIndex(keywords);
-  return (text) => {
+  return (text, getRenderedText) => {
     if (keywords.length === 0 || text === '') return false;
     const foldedText = foldText(text);
     const candidates = findCandidateKeywords(keywordIndex, foldedText);
+    if (candidates.length === 0) return false;
+
+    const visibleText = getRenderedText ? foldText(getRenderedText()) : foldedText;
     const hasPhrase = candidates.some((keyword) => keyword.includes(' '));
-    const searchedText = hasPhrase ? collapseWhitespace(foldedText) : foldedText;
+    const searchedText = hasPhrase ? collapseWhitespace(visibleText) : visibleText;
     return candidates.some((keyword) => containsWholeWord(searchedText, keyword));
   };
 }

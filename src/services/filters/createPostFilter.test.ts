@@ -40,3 +40,17 @@ describe('createPostFilter', () => {
     expect(isVisible(createPost(overrides))).toBe(true);
   });
 });
+
+it.each([
+  [false, '*Game* of Thrones', '<p><em>Game</em> of Thrones</p>'],
+  [false, 'Game&nbsp;of Thrones', '<p>Game&nbsp;of Thrones</p>'],
+  [
+    true,
+    '[A link](/game_of_thrones "game of thrones")',
+    '<p><a href="/game_of_thrones" title="game of thrones">A link</a></p>',
+  ],
+])('returns %s for the rendered text of %j', (expectedVisibility, selfText, selfTextHtml) => {
+  const isVisible = createPostFilter([createMuteRule('keyword', 'game of thrones')]);
+
+  expect(isVisible(createPost({ selfText, selfTextHtml }))).toBe(expectedVisibility);
+});

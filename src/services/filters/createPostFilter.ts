@@ -1,9 +1,11 @@
+import { decodeHTML } from 'entities/decode';
 import type { MuteKind, MuteRule } from '../../types/envelope';
 import type { Post } from '../../types/post';
 import { createKeywordMatcher } from './createKeywordMatcher';
 
 /** A backslash before ASCII punctuation. */
 const MARKDOWN_ESCAPE_PATTERN = /\\([!-/:-@[-`{-~])/g;
+const HTML_TAG_PATTERN = /<[^>]*>/g;
 
 function getRuleValues(rules: MuteRule[], kind: MuteKind): string[] {
   return rules.filter((rule) => rule.kind === kind).map((rule) => rule.value.toLowerCase());
@@ -15,8 +17,11 @@ function hasDomainOrParent(domains: Set<string>, domain: string): boolean {
   return dotIndex !== -1 && hasDomainOrParent(domains, domain.slice(dotIndex + 1));
 }
 
-function unescapeMarkdown(markdown: string): string {
-  return markdown.includes('\\') ? markdown.replace(MARKDOWN_ESCAPE_PATTERN, '$1') : markdown;
+/** Returns the self-text without emphasis marks, link targets and escapes. */
+function getRenderedSelfText({ selfText, selfTextHtml }: Post): string {
+  return selfTextHtml
+    ? decodeHTML(selfTextHtml.replace(HTML_TAG_PATTERN, ''))
+    : selfText.replace(MARKDOWN_ESCAPE_PATTERN, '$1');
 }
 
 /** Returns a predicate that is true for a post that none of `rules` hides. */
@@ -34,7 +39,7 @@ export function createPostFilter(rules: MuteRule[]): (post: Post) => boolean {
       hasDomainOrParent(mutedDomains, post.domain.toLowerCase()) ||
       hasMutedAuthorOrTitle(post) ||
       (post.crosspostSource !== null && hasMutedAuthorOrTitle(post.crosspostSource)) ||
-      hasKeyword(unescapeMarkdown(post.selfText));
+      hasKeyword(post.selfText, () => getRenderedSelfText(post));
     return !isMuted;
   };
 }

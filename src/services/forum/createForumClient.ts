@@ -20,7 +20,8 @@ import { parseThread } from './parseThread';
 export interface ListingQuery {
   communityNames: string[];
   sort: FeedSort;
-  topRange: TopRange;
+  /** Applies only when `sort` is `top`. */
+  topRange?: TopRange;
 }
 
 export interface PostSearchQuery {

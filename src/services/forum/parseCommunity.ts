@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import { COMMUNITY_NAME_PATTERN } from '../../constants/forum';
 import type { Community } from '../../types/community';
-import { listingSchema, parseBody } from './listingSchema';
+import { listingSchema } from './listingSchema';
+import { parseBody } from './validation';
 
 export const communityIconSchema = z.object({
   community_icon: z.nullish(z.string()),

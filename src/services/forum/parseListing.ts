@@ -1,6 +1,7 @@
 import type { Post } from '../../types/post';
-import { listingSchema, parseBody } from './listingSchema';
+import { listingSchema } from './listingSchema';
 import { parsePost } from './parsePost';
+import { parseBody } from './validation';
 
 export interface Listing {
   posts: Post[];

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 import { DELETED_AUTHOR, FORUM_ORIGIN } from '../../constants/forum';
 import type { Poll, Post } from '../../types/post';
-import { ignoreInvalid } from './listingSchema';
 import { communityIconSchema, getCommunityIconUrl } from './parseCommunity';
 import { parsePostMedia, postMediaSchema } from './parsePostMedia';
+import { ignoreInvalid } from './validation';
 
 const pollSchema = z.object({
   options: z.array(z.object({ text: z.string(), vote_count: z.nullish(z.number()) })),

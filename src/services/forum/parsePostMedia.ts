@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 import type { InlineMedia, MediaItem, Post, PostMedia, SizedImage } from '../../types/post';
 import { getImageType } from './getImageType';
 import { isForumMediaUrl } from './isForumMediaUrl';
-import { ignoreInvalid } from './listingSchema';
 import { mediaMetadataSchema, parseMediaMetadata } from './parseMediaMetadata';
+import { ignoreInvalid } from './validation';
 
 const imageSchema = z.object({ url: z.string(), width: z.number(), height: z.number() });
 

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import { DELETED_AUTHOR } from '../../constants/forum';
 import type { Comment, Replies } from '../../types/comment';
-import { ignoreInvalid, listingSchema, parseBody } from './listingSchema';
+import { listingSchema } from './listingSchema';
 import { mediaMetadataSchema, parseMediaMetadata } from './parseMediaMetadata';
+import { ignoreInvalid, parseBody } from './validation';
 
 const commentFieldsSchema = z.object({
   id: z.string(),

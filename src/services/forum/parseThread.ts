@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 import type { Thread } from '../../types/comment';
 import { ForumError } from './ForumError';
-import { listingSchema, parseBody } from './listingSchema';
+import { listingSchema } from './listingSchema';
 import { parsePost } from './parsePost';
 import { parseReplies } from './parseReplies';
+import { parseBody } from './validation';
 
 const threadSchema = z.tuple([listingSchema, listingSchema]);
 

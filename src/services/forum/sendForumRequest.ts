@@ -1,14 +1,15 @@
 import type { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { millisecondsInSecond } from 'date-fns/constants';
 import { FORUM_TIMEOUT_MS, MAX_FORUM_RESPONSE_BYTES } from '../../constants/limits';
+import { waitForMs } from '../../utils/waitForMs';
 import { RequestError, sendRequest } from '../http/sendRequest';
 import { ForumError } from './ForumError';
 
 export interface ForumConnection {
   httpAdapter: AxiosAdapter;
   userAgent: string;
-  /** Called when a rate-limited request starts to wait for its retry. */
-  onRateLimit: (retryDelaySeconds: number) => void;
+  /** Receives the time of the retry when a rate-limited request starts to wait, then null. */
+  onRateLimit: (retryAt: number | null) => void;
 }
 
 export interface ForumRequest extends Pick<AxiosRequestConfig, 'method' | 'data'> {
@@ -30,17 +31,6 @@ function getRetryDelaySeconds({ headers }: ForumResponse): number {
     Number.parseFloat(String(headers['x-ratelimit-reset'])),
   ];
   return delaysSeconds.find((delaySeconds) => delaySeconds >= 0) ?? DEFAULT_RETRY_DELAY_SECONDS;
-}
-
-/** Resolves after `delayMs`, or as soon as `signal` aborts. */
-function waitForDelay(delayMs: number, signal: AbortSignal | undefined): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, delayMs);
-    signal?.addEventListener('abort', () => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }
 
 async function sendAttempt(
@@ -68,9 +58,10 @@ export async function sendForumRequest(
   const response = await sendAttempt(connection, request);
   if (response.status !== 429) return response;
 
-  const retryDelaySeconds = getRetryDelaySeconds(response);
-  connection.onRateLimit(retryDelaySeconds);
-  await waitForDelay(retryDelaySeconds * millisecondsInSecond, request.signal);
+  const retryDelayMs = getRetryDelaySeconds(response) * millisecondsInSecond;
+  connection.onRateLimit(Date.now() + retryDelayMs);
+  await waitForMs(retryDelayMs, request.signal);
+  connection.onRateLimit(null);
 
   const retryResponse = await sendAttempt(connection, request);
   if (retryResponse.status !== 429) return retryResponse;

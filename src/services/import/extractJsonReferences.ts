@@ -21,7 +21,7 @@ function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
-function parseJson(text: string): unknown {
+function parseJsonOrThrow(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -71,7 +71,7 @@ function getItemReferences(items: unknown[]): string[] {
 
 /** Returns the followed communities in another client's JSON export or a Reddit listing. */
 export function extractJsonReferences(text: string): string[] {
-  const root = parseJson(text);
+  const root = parseJsonOrThrow(text);
   const namedLists = findNamedLists(root, false, 0);
   if (namedLists.length > 0) return getItemReferences(namedLists.flat());
 

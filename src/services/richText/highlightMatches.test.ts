@@ -27,3 +27,9 @@ it('counts matches in quotes, lists, tables and code', () => {
 
   expect(countMatches(parseRichText(html), 'x')).toBe(4);
 });
+
+it('finds nothing inside a spoiler', () => {
+  expect(
+    countMatches(parseRichText('It was <span class="md-spoiler-text">the cook</span>'), 'cook'),
+  ).toBe(0);
+});

@@ -2,13 +2,18 @@ import type { RichTextBlock, TextSpan } from '../../types/richText';
 import { getSpanLists, mapSpanLists } from './spanLists';
 
 /** Keeps the length of `text`, so that offsets stay valid. Only U+0130 grows in lower case. */
-function foldText(text: string): string {
+function foldCase(text: string): string {
   return text.replaceAll('İ', 'i').replaceAll('’', "'").toLowerCase();
+}
+
+/** A match inside a spoiler would disclose its text. */
+function getSearchableText({ text, spoilerId }: TextSpan): string {
+  return spoilerId === undefined ? text : '\0'.repeat(text.length);
 }
 
 /** Returns the start offsets of the matches in the joined text, so a match can cross spans. */
 function findMatchOffsets(spans: TextSpan[], foldedSearchText: string): number[] {
-  const text = foldText(spans.map((span) => span.text).join(''));
+  const text = foldCase(spans.map(getSearchableText).join(''));
   const offsets: number[] = [];
   let offset = foldedSearchText ? text.indexOf(foldedSearchText) : -1;
   while (offset !== -1) {
@@ -29,7 +34,7 @@ function sliceSpans(spans: TextSpan[], startOffset: number, endOffset: number): 
 }
 
 export function countMatches(blocks: RichTextBlock[], searchText: string): number {
-  const foldedSearchText = foldText(searchText);
+  const foldedSearchText = foldCase(searchText);
   return getSpanLists(blocks).flatMap((spans) => findMatchOffsets(spans, foldedSearchText)).length;
 }
 
@@ -43,7 +48,7 @@ export function highlightMatches(
   return mapSpanLists(blocks, (spans) => {
     const markedSpans: TextSpan[] = [];
     let endOffset = 0;
-    for (const startOffset of findMatchOffsets(spans, foldText(searchText))) {
+    for (const startOffset of findMatchOffsets(spans, foldCase(searchText))) {
       const highlight = matchIndex++ === activeIndex ? 'activeMatch' : 'match';
       markedSpans.push(...sliceSpans(spans, endOffset, startOffset));
       endOffset = startOffset + searchText.length;

@@ -125,7 +125,10 @@ function addLink(builder: BlockBuilder, link: Element, scope: Scope): void {
   const item = scope.allowsMedia && scope.inlineMedia && findInlineMedia(url, scope.inlineMedia);
   if (!item) return addChildren(builder, link, addFormat(scope, { href: url.href }));
 
-  const caption = getText(link).trim();
+  const caption = parseSpans(link, scope)
+    .filter((span) => span.spoilerId === scope.format.spoilerId)
+    .map((span) => span.text)
+    .join('');
   addMedia(builder, caption && caption !== href ? { ...item, caption } : item, scope);
 }
 

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { LanguageModel, Summariser } from '../../types/summariser';
 import { parseBullets } from './parseBullets';
-import { splitIntoChunks } from './splitIntoChunks';
+import { splitTextByTokenCount } from './splitTextByTokenCount';
 import { SummaryError, Unavailable } from './SummaryError';
 
 const MIN_BULLET_COUNT = 3;
@@ -9,7 +9,7 @@ const MAX_BULLET_COUNT = 5;
 
 /** The rest of the 4,096-token context is for the instructions and the reply. */
 const CHUNK_TOKEN_COUNT = 3000;
-/** Large enough that `splitIntoChunks` keeps every chunk above `MIN_PROMPT_LENGTH`. */
+/** Large enough that `splitTextByTokenCount` keeps every chunk above `MIN_PROMPT_LENGTH`. */
 const RETRY_CHUNK_TOKEN_COUNT = 1200;
 /** Android's summarisation API requires more than 400 characters. */
 const MIN_PROMPT_LENGTH = 401;
@@ -45,7 +45,7 @@ async function summariseInChunks(
   text: string,
   chunkTokenCount: number,
 ): Promise<string[]> {
-  const chunks = splitIntoChunks(text, chunkTokenCount);
+  const chunks = splitTextByTokenCount(text, chunkTokenCount);
   if (chunks.length === 1) {
     const bullets = await generateBullets(text);
     // Replies are sampled, so a second attempt can reach the minimum count.

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { splitIntoChunks } from './splitIntoChunks';
+import { splitTextByTokenCount } from './splitTextByTokenCount';
 
 const mixedText = fc
   .array(
@@ -7,25 +7,25 @@ const mixedText = fc
   )
   .map((runs) => runs.map(([unit, repeatCount]) => unit.repeat(repeatCount)).join(''));
 
-describe('splitIntoChunks', () => {
+describe('splitTextByTokenCount', () => {
   it('keeps text within the limit as one chunk', () => {
-    expect(splitIntoChunks('One. Two.', 3000)).toEqual(['One. Two.']);
+    expect(splitTextByTokenCount('One. Two.', 3000)).toEqual(['One. Two.']);
   });
 
   it('ends each chunk at the end of a sentence', () => {
-    const chunks = splitIntoChunks('The harbour reopened. '.repeat(501), 3000);
+    const chunks = splitTextByTokenCount('The harbour reopened. '.repeat(501), 3000);
 
     expect(chunks.map((chunk) => chunk.slice(-10))).toEqual(['reopened. ', 'reopened. ']);
   });
 
   it('counts a CJK character as one token', () => {
-    const chunks = splitIntoChunks('港'.repeat(12_000), 3000);
+    const chunks = splitTextByTokenCount('港'.repeat(12_000), 3000);
 
     expect(Math.max(...chunks.map((chunk) => chunk.length))).toBeLessThanOrEqual(3000);
   });
 
   it.each(['𠮷', '👩‍👩‍👧', 'か\u3099'])('never splits the character %s', (character) => {
-    const chunks = splitIntoChunks(character.repeat(2001), 1200);
+    const chunks = splitTextByTokenCount(character.repeat(2001), 1200);
 
     expect(chunks.map((chunk) => chunk.replaceAll(character, '')).join('')).toBe('');
   });
@@ -33,7 +33,7 @@ describe('splitIntoChunks', () => {
   it('loses no text', () => {
     fc.assert(
       fc.property(mixedText, (text) => {
-        expect(splitIntoChunks(text, 1200).join('')).toBe(text);
+        expect(splitTextByTokenCount(text, 1200).join('')).toBe(text);
       }),
     );
   });
@@ -42,7 +42,7 @@ describe('splitIntoChunks', () => {
     fc.assert(
       fc.property(mixedText, (text) => {
         fc.pre(text.length > 400);
-        const chunkLengths = splitIntoChunks(text, 1200).map((chunk) => chunk.length);
+        const chunkLengths = splitTextByTokenCount(text, 1200).map((chunk) => chunk.length);
 
         expect(Math.min(...chunkLengths)).toBeGreaterThan(400);
       }),

@@ -38,7 +38,7 @@ function splitIntoSegments(text: string): string[] {
  * where possible and never inside a grapheme. The chunks concatenate to `text`. Their sizes are
  * balanced: when there are several, each has more than `maxTokenCount / 2 - 150` tokens.
  */
-export function splitIntoChunks(text: string, maxTokenCount: number): string[] {
+export function splitTextByTokenCount(text: string, maxTokenCount: number): string[] {
   const totalTokenCount = estimateTokenCount(text);
   if (totalTokenCount <= maxTokenCount) return [text];
 

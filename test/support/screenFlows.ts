@@ -2,7 +2,7 @@ import { createPickedFile } from '../../dev/fakes/createFakeDevice';
 import type { Thing } from '../../dev/fakes/redditBodies';
 import { createCannedForum } from './createCannedForum';
 import { type AppOptions, emitEvent, renderApp } from './renderApp';
-import { openImportScreen, pressButton, pressText } from './userActions';
+import { enterText, openTab, pressButton, pressText } from './userActions';
 
 export async function openAppUrl(path: string, options?: AppOptions) {
   const device = await renderApp(options);
@@ -27,4 +27,28 @@ export async function importFile(content: string | Uint8Array, options?: AppOpti
   });
   await openImportScreen();
   await pressButton('Choose a file');
+}
+
+export async function submitMuteRule(list: RegExp, fieldLabel: string, value: string) {
+  await openTab('Settings');
+  await pressButton(list);
+  await enterText(fieldLabel, value);
+  await pressButton('Add');
+}
+
+export async function returnToFeed() {
+  await pressButton('Back');
+  await openTab('Feed');
+}
+
+export async function openImportScreen() {
+  await openTab('Communities');
+  await pressButton('Import');
+}
+
+export async function submitAddField(text: string, buttonName = 'Add') {
+  await openTab('Communities');
+  await pressButton('Add');
+  await enterText('Name or Reddit link', text);
+  await pressButton(buttonName);
 }
