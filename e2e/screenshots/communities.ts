@@ -1,3 +1,4 @@
+import storedData from '../../test/fixtures/storedDataVersion1.json';
 import { openAddScreen } from '../support/actions';
 import { defineScreenshot } from '../support/defineScreenshot';
 import { swipeLeft } from '../support/gestures';
@@ -115,9 +116,15 @@ defineScreenshot(
   tapButton('Choose a file'),
 );
 defineScreenshot(
-  'import-backup',
+  'import-backup-unchanged',
   { scenario, expectedText: 'Restore backup' },
   openSetting('Export a backup'),
   tapButton('Restore from a backup'),
   tapButton('Choose a file'),
+);
+defineScreenshot(
+  'import-backup',
+  { scenario: 'fresh', expectedText: '2 to add' },
+  ...openImport,
+  fillField('Communities to import', JSON.stringify(storedData['wallflower:synced'].envelope)),
 );

@@ -117,4 +117,6 @@ export function ShareCommentScreen({ route: { params } }: ScreenProps<'ShareComm
   );
 }
 
-const useStyles = createStyleHook((theme) => ({ preview: createBorder(theme, radius.lg) }));
+const useStyles = createStyleHook((theme) => ({
+  preview: { ...createBorder(theme, radius.lg), alignSelf: 'center', width: '100%', maxWidth: 420 },
+}));

@@ -29,30 +29,34 @@ function AuthorDetails(presentation: CommentPresentation): ReactNode {
   const authorColor = getAuthorColor(presentation);
   const age = formatAge(t, comment.createdUtc);
   return (
-    <>
-      <AppText
-        variant="metadataName"
-        color={authorColor}
-        numberOfLines={1}
-        style={commonStyles.shrink}
-      >
-        {comment.author}
-      </AppText>
-      {(comment.isSubmitter || comment.isModerator) && (
-        <View>
-          <Badge
-            label={t(comment.isSubmitter ? 'comments.submitter' : 'comments.moderator')}
-            color={authorColor}
-          />
-        </View>
-      )}
-      {comment.isPinned && <Icon name="pin" size={14} color="success" />}
-      {!comment.isScoreHidden && <Icon name="trending-up" size={14} />}
-      <AppText variant="metadata" color="secondaryText">
-        {comment.isScoreHidden ? `· ${age}` : `${formatCount(t, comment.score)} · ${age}`}
-      </AppText>
-      {comment.isEdited && <Icon name="pencil-outline" size={13} />}
-    </>
+    <View style={styles.details}>
+      <View style={[styles.byline, commonStyles.shrink]}>
+        <AppText
+          variant="metadataName"
+          color={authorColor}
+          numberOfLines={1}
+          style={commonStyles.shrink}
+        >
+          {comment.author}
+        </AppText>
+        {(comment.isSubmitter || comment.isModerator) && (
+          <View>
+            <Badge
+              label={t(comment.isSubmitter ? 'comments.submitter' : 'comments.moderator')}
+              color={authorColor}
+            />
+          </View>
+        )}
+        {comment.isPinned && <Icon name="pin" size={14} color="success" />}
+      </View>
+      <View style={[commonStyles.tightRow, commonStyles.shrink]}>
+        {!comment.isScoreHidden && <Icon name="trending-up" size={14} />}
+        <AppText variant="metadata" color="secondaryText" style={commonStyles.shrink}>
+          {comment.isScoreHidden ? age : `${formatCount(t, comment.score)} · ${age}`}
+        </AppText>
+        {comment.isEdited && <Icon name="pencil-outline" size={13} />}
+      </View>
+    </View>
   );
 }
 
@@ -89,5 +93,6 @@ export function CommentByline(presentation: CommentPresentation): ReactNode {
 
 const styles = StyleSheet.create({
   byline: { ...commonStyles.row, gap: 6 },
+  details: { ...commonStyles.wrappingRow, flex: 1, rowGap: 0 },
   trailing: { marginLeft: 'auto' },
 });

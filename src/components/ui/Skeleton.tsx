@@ -24,11 +24,11 @@ export function Skeleton({
   style,
 }: PropsWithChildren<Pick<ViewProps, 'style'>>): ReactNode {
   const { t } = useTranslation();
-  const opacity = useSharedValue(0.55);
+  const opacity = useSharedValue(0.5);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.8, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
   return (
@@ -49,5 +49,5 @@ export function SkeletonBlock({
   borderRadius = radius.sm,
 }: SkeletonBlockProps): ReactNode {
   const { colors } = useAppTheme();
-  return <View style={{ width, height, borderRadius, backgroundColor: colors.surface }} />;
+  return <View style={{ width, height, borderRadius, backgroundColor: colors.separator }} />;
 }

@@ -108,7 +108,7 @@ const useStyles = createStyleHook(({ colors, text }) => ({
     color: colors.text,
   },
   multilineInput: {
-    height: 112,
+    height: 92,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

@@ -13,12 +13,12 @@ import { createConfiguration } from './createConfiguration';
 import { createLanguageModel } from './createLanguageModel';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { createSystemAppearance } from './createSystemAppearance';
+import { createSystemLinks } from './createSystemLinks';
 import { filePicker } from './filePicker';
 import { iCloudSyncStore } from './iCloudSyncStore';
 import { LazyWebView } from './LazyWebView';
 import { photoLibrary } from './photoLibrary';
 import { shareSheet } from './shareSheet';
-import { systemLinks } from './systemLinks';
 
 /** Call once, before the first render. */
 export function createDeviceServices(): AppServices {
@@ -36,7 +36,7 @@ export function createDeviceServices(): AppServices {
     clipboard: { setText: (text) => Clipboard.setString(text) },
     haptics: { triggerImpact: () => HapticFeedback.trigger('impactMedium') },
     screenReader: { moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus') },
-    systemLinks,
+    systemLinks: createSystemLinks(),
     systemAppearance: createSystemAppearance(),
     commentImageRenderer,
     WebView: LazyWebView,

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { systemLinks } from './systemLinks';
+import { createSystemLinks } from './createSystemLinks';
 
 const linking = jest.mocked(Linking);
 
@@ -7,7 +7,7 @@ it('reports the URL that launched the app', async () => {
   const listener = jest.fn();
   linking.getInitialURL.mockResolvedValue('wallflower://r/science');
 
-  systemLinks.subscribe(listener);
+  createSystemLinks().subscribe(listener);
   await linking.getInitialURL();
 
   expect(listener.mock.calls).toEqual([['wallflower://r/science']]);
@@ -16,7 +16,7 @@ it('reports the URL that launched the app', async () => {
 it('reports only later URLs after a launch without one', async () => {
   const listener = jest.fn();
   linking.getInitialURL.mockResolvedValue(null);
-  systemLinks.subscribe(listener);
+  createSystemLinks().subscribe(listener);
   await linking.getInitialURL();
 
   linking.addEventListener.mock.lastCall?.[1]({ url: 'wallflower://r/books' });
@@ -27,10 +27,22 @@ it('reports only later URLs after a launch without one', async () => {
 it('does not report the launch URL after the listener is removed', async () => {
   const listener = jest.fn();
   linking.getInitialURL.mockResolvedValue('wallflower://r/science');
-  const unsubscribe = systemLinks.subscribe(listener);
+  const unsubscribe = createSystemLinks().subscribe(listener);
 
   unsubscribe();
   await linking.getInitialURL();
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+it('reports the launch URL to the first subscription only', async () => {
+  const listener = jest.fn();
+  const systemLinks = createSystemLinks();
+  linking.getInitialURL.mockResolvedValue('wallflower://r/science');
+
+  systemLinks.subscribe(listener);
+  systemLinks.subscribe(listener);
+  await linking.getInitialURL();
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
