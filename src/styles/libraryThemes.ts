@@ -1,5 +1,5 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './theme';
 import { FONT_FAMILY } from './tokens';
 
@@ -8,13 +8,14 @@ export type PaperTheme = MD3Theme & { appTheme: Theme };
 
 export function createPaperTheme(appTheme: Theme): PaperTheme {
   const { colors, scheme } = appTheme;
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  // Importing `MD3DarkTheme` would bundle all of Paper, because its Babel plugin does not map it.
   return {
-    ...baseTheme,
+    ...DefaultTheme,
     appTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILY } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       primaryContainer: colors.accentTint,
