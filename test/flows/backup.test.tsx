@@ -43,10 +43,11 @@ it('merges a restored backup with the local communities', async () => {
   expect(screen.getAllByText(/^(AskHistorians|books|science)$/)).toHaveLength(3);
 });
 
-it('reads a backup that an editor saved with a byte-order mark and CRLF', async () => {
-  const backup = await exportFile('Export a backup');
-
-  await importFile(`\uFEFF${backup.replaceAll('\n', '\r\n')}`);
+it.each([
+  ['a byte-order mark and CRLF', (backup: string) => `\uFEFF${backup.replaceAll('\n', '\r\n')}`],
+  ['a Markdown fence', (backup: string) => ['```json', backup, '```'].join('\n')],
+])('reads a backup with %s', async (_description, changeBackup) => {
+  await importFile(changeBackup(await exportFile('Export a backup')));
 
   expect(screen.getByRole('button', { name: 'Restore backup' })).toBeEnabled();
 });
@@ -56,6 +57,7 @@ it.each([
     /^This backup is from a newer version/,
     (backup: string) => backup.replace('"version": 1', '"version": 2'),
   ],
+  [/^This file is damaged/, (backup: string) => backup.replace('"version": 1', '"version": "1"')],
   [/^This file is damaged/, (backup: string) => backup.slice(0, -20)],
   [/^This file is damaged/, (backup: string) => backup.replace('"teal"', '7')],
 ])('refuses a changed backup with %s', async (expectedMessage, changeBackup) => {

@@ -1,16 +1,11 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import * as z from 'zod/mini';
 import type { SyncEnvelope } from '../../types/envelope';
 import type { SharedFile } from '../../types/services';
 import { parseJson } from '../../utils/parseJson';
 import { parseEnvelope } from './parseEnvelope';
 
-/** The fields that tell a backup of any version from another app's export. */
-const backupMarkerSchema = z.object({
-  version: z.number(),
-  updatedAt: z.number(),
-  mutes: z.array(z.unknown()),
-});
+/** The keys that tell a backup, even a damaged one, from another app's export. */
+const BACKUP_KEYS = ['"mutes"', '"updatedAt"'];
 
 export function createBackupFile(envelope: SyncEnvelope): SharedFile {
   return {
@@ -32,6 +27,7 @@ export function createCommunityListFile({ subscriptions }: SyncEnvelope): Shared
 
 /** Returns null when `text` is not a backup file. */
 export function parseBackupText(text: string): ReturnType<typeof parseEnvelope> | null {
-  const value = parseJson(text.trim());
-  return backupMarkerSchema.safeParse(value).success ? parseEnvelope(value) : null;
+  if (!BACKUP_KEYS.every((key) => text.includes(key))) return null;
+  // A backup pasted from a message can have text around it.
+  return parseEnvelope(parseJson(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1)));
 }
