@@ -42,7 +42,7 @@ export function usePostList(
     trailingEmptyPageCount > 0 && trailingEmptyPageCount % (1 + MAX_AUTO_FILL_PAGE_COUNT) === 0;
 
   function getListEnd(): ListEnd {
-    if (isFetching) return 'loading';
+    if (isFetching || (!pages && !errorKind)) return 'loading';
     if (errorKind && (hasNextPage || posts.length === 0)) return 'error';
     if (isDeferred || errorKind) return 'outdated';
     if (hasNextPage) return isAutoFillExhausted ? 'filtered' : 'loading';

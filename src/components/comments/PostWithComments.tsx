@@ -41,11 +41,12 @@ export function PostWithComments(route: StackRoutes['Post']): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
 
-  // Both values are fixed when the screen opens, so that other threads in the stack stay as they are.
+  // Read once, because loading the thread records a new visit.
   const [previousVisit] = useState(
     useAppSelector((state) => selectThreadVisitsById(state).get(postId)),
   );
   const [defaultSort, setDefaultSort] = useSetting('commentSort');
+  // A copy, so that a later change in another thread does not reload this one.
   const [sort, setSort] = useState(defaultSort);
 
   const { previousVisitAt = previousVisit?.visitedAt ?? null } = route;
