@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { getText, openFirstPostMenu, tapButton, tapTab } from './support/actions';
+import { getText, openFirstPostMenu, scrollListTo, tapButton, tapTab } from './support/actions';
 
 async function visitMainScreens(page: Page) {
   await page.goto('/');
@@ -13,6 +13,9 @@ async function visitMainScreens(page: Page) {
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
+  await scrollListTo(page.getByRole('button', { name: 'Open image' }).first());
+  await page.getByRole('button', { name: 'Open image' }).first().tap();
+  await tapButton(page, 'Close');
   await tapTab(page, 'Communities');
   await tapTab(page, 'Settings');
   await getText(page, 'Appearance').waitFor();

@@ -51,12 +51,13 @@ export function SwipeToDismiss({
       <GestureDetector gesture={gesture}>
         <Animated.View style={[commonStyles.fill, contentStyle]}>{children}</Animated.View>
       </GestureDetector>
-      <Animated.View style={[styles.overlay, fadeStyle]}>{overlay}</Animated.View>
+      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, fadeStyle]}>
+        {overlay}
+      </Animated.View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: { ...StyleSheet.absoluteFill, backgroundColor: mediaColors.mediaBackground },
 });
