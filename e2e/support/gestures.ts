@@ -6,6 +6,7 @@ interface Point {
 }
 
 const STEP_COUNT = 12;
+const STEP_DURATION_MS = 16;
 const LONG_PRESS_MS = 800;
 /** A touch that ends without velocity starts no fling, during which Chromium suppresses a tap. */
 const FLING_PREVENTION_MS = 200;
@@ -25,20 +26,23 @@ async function dispatchTouchPaths(
       y: start.y + (end.y - start.y) * fraction,
     }));
 
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: getTouchPoints(0),
-  });
-  for (let step = 1; step <= STEP_COUNT; step++) {
+  // Explicit timestamps make the velocity of the gesture independent of the machine's load.
+  const startMs = Date.now();
+  const getTimestamp = (step: number, extraMs = 0) =>
+    (startMs + step * STEP_DURATION_MS + extraMs) / 1000;
+
+  for (let step = 0; step <= STEP_COUNT; step++) {
     await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
+      type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints: getTouchPoints(step / STEP_COUNT),
+      timestamp: getTimestamp(step),
     });
   }
   await page.waitForTimeout(holdMs);
   await session.send('Input.dispatchTouchEvent', {
     type: endType,
     touchPoints: [],
+    timestamp: getTimestamp(STEP_COUNT, holdMs),
   });
 }
 
