@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SUBSCRIPTION_COUNT } from '../constants/limits';
 import { useShowToast } from '../contexts/ToastContext';
 import { followCommunities, unfollowCommunity } from '../store/subscriptions';
-import { applyEdit } from '../store/syncedSlice';
 import { useAppDispatch } from './storeHooks';
-import { useShowUndoToast } from './useShowUndoToast';
+import { useShowRemovalToast } from './useShowRemovalToast';
 
 interface FollowActions {
   /** Returns false when the subscription limit is reached. */
@@ -16,7 +15,7 @@ export function useFollowActions(): FollowActions {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const showUndoToast = useShowUndoToast();
+  const showRemovalToast = useShowRemovalToast();
 
   return {
     followCommunity(displayName) {
@@ -27,9 +26,7 @@ export function useFollowActions(): FollowActions {
 
     unfollowCommunity(displayName) {
       const removedRecords = dispatch(unfollowCommunity(displayName));
-      showUndoToast(t('communities.unfollowed', { name: displayName }), () =>
-        dispatch(applyEdit({ added: removedRecords })),
-      );
+      showRemovalToast(t('communities.unfollowed', { name: displayName }), removedRecords);
     },
   };
 }

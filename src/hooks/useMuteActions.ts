@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { MAX_MUTE_RULE_COUNT_PER_KIND, MAX_MUTE_VALUE_LENGTHS } from '../constants/limits';
 import { useShowToast } from '../contexts/ToastContext';
 import { addMuteRule, deleteMuteRule, type MuteError } from '../store/mutes';
-import { applyEdit } from '../store/syncedSlice';
 import type { MuteKind, MuteRule } from '../types/envelope';
 import { useAppDispatch } from './storeHooks';
+import { useShowRemovalToast } from './useShowRemovalToast';
 import { useShowUndoToast } from './useShowUndoToast';
 
 interface MuteActions {
@@ -20,6 +20,7 @@ export function useMuteActions(): MuteActions {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
+  const showRemovalToast = useShowRemovalToast();
 
   function getErrorMessage(kind: MuteKind, error: MuteError): string {
     if (error === 'empty' || error === 'invalid') return t(`filters.${kind}.invalid`);
@@ -46,9 +47,7 @@ export function useMuteActions(): MuteActions {
 
     deleteRule(rule) {
       dispatch(deleteMuteRule(rule));
-      showUndoToast(t('filters.unmuted', { value: rule.value }), () =>
-        dispatch(applyEdit({ added: { mutes: [rule] } })),
-      );
+      showRemovalToast(t('filters.unmuted', { value: rule.value }), { mutes: [rule] });
     },
   };
 }

@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SAVED_POST_COUNT } from '../constants/limits';
 import { useShowToast } from '../contexts/ToastContext';
 import { savePost, selectSavedPostIds, unsavePost } from '../store/savedPosts';
-import { applyEdit } from '../store/syncedSlice';
 import type { Action } from '../types/action';
 import { useAppDispatch, useAppSelector } from './storeHooks';
-import { useShowUndoToast } from './useShowUndoToast';
+import { useShowRemovalToast } from './useShowRemovalToast';
 
 /** Returns the action that saves the post, or unsaves it when it is saved. */
 export function useSaveAction(postId: string): Action {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const showUndoToast = useShowUndoToast();
+  const showRemovalToast = useShowRemovalToast();
   const isSaved = useAppSelector((state) => selectSavedPostIds(state).has(postId));
 
   function addToSaved(): void {
@@ -24,9 +23,7 @@ export function useSaveAction(postId: string): Action {
 
   function removeFromSaved(): void {
     dispatch(unsavePost(postId));
-    showUndoToast(t('saved.removed'), () =>
-      dispatch(applyEdit({ added: { savedPosts: [{ id: postId }] } })),
-    );
+    showRemovalToast(t('saved.removed'), { savedPosts: [{ id: postId }] });
   }
 
   return isSaved

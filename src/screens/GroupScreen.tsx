@@ -15,11 +15,10 @@ import { useDiscardConfirmation } from '../components/ui/useDiscardConfirmation'
 import { MAX_GROUP_COUNT, MAX_GROUP_NAME_LENGTH } from '../constants/limits';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useFollowedCommunityDetails } from '../hooks/useCommunityDetails';
-import { useShowUndoToast } from '../hooks/useShowUndoToast';
+import { useShowRemovalToast } from '../hooks/useShowRemovalToast';
 import type { ScreenProps } from '../navigation/routes';
 import { deleteGroup, saveGroup, selectGroup, type GroupError } from '../store/groups';
 import { selectSubscriptions } from '../store/subscriptions';
-import { applyEdit } from '../store/syncedSlice';
 import { spacing } from '../styles/tokens';
 import { toggleSetValue } from '../utils/set';
 
@@ -28,7 +27,7 @@ const LIMITS = { maxLength: MAX_GROUP_NAME_LENGTH, limit: MAX_GROUP_COUNT };
 export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showUndoToast = useShowUndoToast();
+  const showRemovalToast = useShowRemovalToast();
   const subscriptions = useAppSelector(selectSubscriptions);
   const communitiesByName = useFollowedCommunityDetails();
   const [originalGroup] = useState(
@@ -60,7 +59,7 @@ export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
 
   function handleDelete(groupId: string): void {
     const removedRecords = dispatch(deleteGroup(groupId));
-    showUndoToast(t('groups.deleted'), () => dispatch(applyEdit({ added: removedRecords })));
+    showRemovalToast(t('groups.deleted'), removedRecords);
     leaveScreen();
   }
 
