@@ -2,7 +2,7 @@ import type { PostPage, PostQuery } from '../services/feed/fetchPostPage';
 import type { ForumErrorKind } from '../services/forum/ForumError';
 import { abortEntryRequest } from '../store/cacheEviction';
 import { getEntryId, useGetPostsInfiniteQuery } from '../store/forumApi';
-import { getErrorKind } from '../store/queryError';
+import { getSettledErrorKind } from '../store/queryError';
 import { useAppDispatch } from './storeHooks';
 import { useCacheRetention } from './useCacheRetention';
 import { useRefresh, type RefreshState } from './useRefresh';
@@ -36,7 +36,7 @@ export function usePostPages(query: PostQuery): PostPages {
       dispatch(abortEntryRequest(getEntryId(query))).then(() => refetch()),
     ),
     pages: currentData?.pages,
-    errorKind: isFetching ? undefined : getErrorKind(result.error),
+    errorKind: getSettledErrorKind(result.error, isFetching),
     isNextPageError: isFetchNextPageError,
     isFetching,
     hasNextPage,

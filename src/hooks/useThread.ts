@@ -3,7 +3,7 @@ import type { ThreadQuery } from '../services/forum/createForumClient';
 import type { ForumErrorKind } from '../services/forum/ForumError';
 import { useGetThreadQuery } from '../store/forumApi';
 import { recordThreadVisit } from '../store/historySlice';
-import { getErrorKind } from '../store/queryError';
+import { getSettledErrorKind } from '../store/queryError';
 import type { Thread } from '../types/comment';
 import type { Post } from '../types/post';
 import { useAppDispatch } from './storeHooks';
@@ -40,7 +40,7 @@ export function useThread(query: ThreadQuery, isCacheOutdated: boolean): ThreadS
     ...useRefresh('post', refetch),
     thread: currentData,
     post: data?.post,
-    errorKind: isFetching ? undefined : getErrorKind(error),
+    errorKind: getSettledErrorKind(error, isFetching),
     retryRequest: () => void refetch(),
   };
 }

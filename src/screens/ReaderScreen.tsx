@@ -13,7 +13,7 @@ import { useRetryOnReconnect } from '../hooks/useRetryOnReconnect';
 import { useSystemActions } from '../hooks/useSystemActions';
 import type { ScreenProps } from '../navigation/routes';
 import { useGetArticleQuery } from '../store/forumApi';
-import { getErrorKind } from '../store/queryError';
+import { getSettledErrorKind } from '../store/queryError';
 
 export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactNode {
   const { url } = route.params;
@@ -23,7 +23,7 @@ export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactNode {
   const { data: article, error, isFetching, refetch } = useGetArticleQuery(url);
   useCacheRetention(url);
   useRetryOnReconnect(error, refetch);
-  const errorKind = isFetching ? undefined : getErrorKind(error);
+  const errorKind = getSettledErrorKind(error, isFetching);
 
   function getErrorMessage(): string {
     if (errorKind === 'tooLarge')

@@ -32,3 +32,11 @@ export function getErrorKind(error: QueryResultError): ForumErrorKind | undefine
   if ('kind' in error) return error.kind;
   return error.name === 'AbortError' ? undefined : 'serverError';
 }
+
+/** RTK Query keeps `error` while a retry is in flight, when it no longer describes the query. */
+export function getSettledErrorKind(
+  error: QueryResultError,
+  isFetching: boolean,
+): ForumErrorKind | undefined {
+  return isFetching ? undefined : getErrorKind(error);
+}

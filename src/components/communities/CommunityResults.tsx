@@ -5,7 +5,7 @@ import { SUGGESTED_COMMUNITY_NAMES } from '../../constants/forum';
 import { useCommunityDetails } from '../../hooks/useCommunityDetails';
 import { useRetryOnReconnect } from '../../hooks/useRetryOnReconnect';
 import { useSearchCommunitiesQuery } from '../../store/forumApi';
-import { getErrorKind } from '../../store/queryError';
+import { getSettledErrorKind } from '../../store/queryError';
 import { commonStyles } from '../../styles/commonStyles';
 import { radius, spacing } from '../../styles/tokens';
 import { ForumErrorMessage } from '../app/ForumErrorMessage';
@@ -64,10 +64,10 @@ export function CommunitySearchResults({ searchText }: { searchText: string }): 
     isFetching,
     refetch,
   } = useSearchCommunitiesQuery(searchText);
-  const errorKind = getErrorKind(error);
+  const errorKind = getSettledErrorKind(error, isFetching);
   useRetryOnReconnect(error, refetch);
 
-  if (errorKind && !isFetching)
+  if (errorKind)
     return <ForumErrorMessage kind={errorKind} onRetry={() => void refetch()} placement="inline" />;
   if (!communities) return <ResultsSkeleton />;
   if (communities.length === 0) {
