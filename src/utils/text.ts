@@ -1,6 +1,12 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const ELLIPSIS = '…';
+const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
+
+/** Replaces each run of whitespace in `text` with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(IRREGULAR_WHITESPACE_PATTERN, ' ');
+}
 
 /** Limits `text` to `maxLength` grapheme clusters, the last of which is then an ellipsis. */
 export function truncateText(text: string, maxLength: number): string {

@@ -9,6 +9,7 @@ import { getPostUrl } from '../../services/forum/shareUrls';
 import { convertToPlainText } from '../../services/richText/convertToPlainText';
 import type { Comment, Thread } from '../../types/comment';
 import type { RichTextBlock } from '../../types/richText';
+import { collapseWhitespace } from '../../utils/text';
 import { ActionMenu } from '../ui/ActionMenu';
 
 interface CommentMenuProps {
@@ -30,7 +31,7 @@ export function CommentMenu({
   return (
     <ActionMenu
       title={comment.author}
-      context={convertToPlainText(blocks, { revealSpoilers: false }).replace(/\s+/g, ' ')}
+      context={collapseWhitespace(convertToPlainText(blocks, { revealSpoilers: false }))}
       actions={[
         {
           icon: 'image-outline',

@@ -1,5 +1,6 @@
 import { decodeHTML } from 'entities/decode';
 import { Parser, type Handler } from 'htmlparser2';
+import { collapseWhitespace } from '../../utils/text';
 import {
   classifyElement,
   HEADING_TAGS,
@@ -60,14 +61,10 @@ const SKIPPED_TAGS = new Set(
   select style svg template textarea title video`.split(/\s+/),
 );
 
-const COLLAPSIBLE_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 const PAID_FLAG_PATTERN = /"isAccessibleForFree"\s*:\s*"?false/i;
 
 function normaliseText(rawText: string): string {
-  return decodeHTML(rawText)
-    .replaceAll('\u200b', '')
-    .trim()
-    .replace(COLLAPSIBLE_WHITESPACE_PATTERN, ' ');
+  return collapseWhitespace(decodeHTML(rawText).replaceAll('\u200b', '').trim());
 }
 
 /** False for a named anchor and for the permalink that wraps the text of a heading. */

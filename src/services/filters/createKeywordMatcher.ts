@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../../utils/text';
 import { foldText } from './foldText';
 import { isWholeWordMatch } from './isWholeWordMatch';
 
@@ -7,17 +8,12 @@ import { isWholeWordMatch } from './isWholeWordMatch';
  * term of any text that contains the keyword. A `\p{L}` class would be much slower on Hermes.
  */
 const TERM_SEPARATOR_PATTERN = /[^a-z0-9α-ωа-џ\u05D0-\u05EA\u0621-\u064A\u0904-\u0939]+/;
-const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
 interface KeywordIndex {
   /** Each keyword is listed under its longest term. */
   keywordsByTerm: Map<string, string[]>;
   /** Keywords with no term, such as emoji and Japanese words. They are candidates for every text. */
   unindexedKeywords: string[];
-}
-
-function collapseWhitespace(text: string): string {
-  return text.replace(IRREGULAR_WHITESPACE_PATTERN, ' ');
 }
 
 function getLongestTerm(keyword: string): string {

@@ -1,6 +1,7 @@
 import { DELETED_AUTHOR } from '../../constants/forum';
 import { MAX_MUTE_VALUE_LENGTHS } from '../../constants/limits';
 import type { MuteKind } from '../../types/envelope';
+import { collapseWhitespace } from '../../utils/text';
 import { parseWebUrl, removeWwwPrefix } from '../../utils/url';
 import { isRedditHost } from '../forum/parseRedditUrl';
 import { foldText } from './foldText';
@@ -34,7 +35,7 @@ function normaliseDomain(text: string): string | null {
 function normaliseKeyword(text: string): string | null {
   if (foldText(text).trim() === '') return null;
   // `toLowerCase` turns İ into i with a second, combining dot.
-  return text.normalize('NFC').replaceAll('İ', 'i').toLowerCase().replace(/\s+/g, ' ');
+  return collapseWhitespace(text.normalize('NFC').replaceAll('İ', 'i').toLowerCase());
 }
 
 const NORMALISER_BY_KIND: Record<MuteKind, (text: string) => string | null> = {
