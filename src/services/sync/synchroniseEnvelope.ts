@@ -25,8 +25,9 @@ function hasUnsentChanges(local: SyncEnvelope, remote: SyncEnvelope): boolean {
 }
 
 function exceedsQuota(syncStore: SyncStore, envelope: SyncEnvelope): boolean {
+  if (syncStore.mode !== 'live') return false;
   const byteCount = new TextEncoder().encode(JSON.stringify(envelope)).byteLength;
-  return syncStore.mode === 'live' && byteCount > MAX_LIVE_SYNC_BYTES;
+  return byteCount > MAX_LIVE_SYNC_BYTES;
 }
 
 /** Reads and merges the stored envelope, then writes the result if it adds anything. */
