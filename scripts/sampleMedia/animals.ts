@@ -275,7 +275,7 @@ function drawBumblebee(): SvgImage {
   ]);
 }
 
-export const ANIMAL_PICTURES = {
+export const ANIMAL_IMAGES = {
   'sleeping-fox': drawSleepingFox,
   'dog-raincoat': drawDogRaincoat,
   'owl-box': drawOwlBox,

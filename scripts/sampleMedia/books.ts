@@ -171,7 +171,7 @@ function drawIslandMap(): SvgImage {
   ]);
 }
 
-export const BOOK_PICTURES = {
+export const BOOK_IMAGES = {
   bookshop: drawBookshop,
   bookshelves: drawBookshelves,
   'island-map': drawIslandMap,

@@ -191,7 +191,7 @@ function drawCrumpetFrame(progress: number): SvgImage {
   return drawPortrait('#8fc9c0', '#66aaa5', drawSittingCat(CREAM_COAT, 4, eyeOpenness));
 }
 
-export const CAT_PICTURES = {
+export const CAT_IMAGES = {
   'cat-windowsill': drawCatWindowsill,
   'kitten-pepper': drawPepper,
   'kitten-domino': drawDomino,

@@ -145,7 +145,7 @@ function drawLatencyChart(): SvgImage {
   ]);
 }
 
-export const COMPUTING_PICTURES = {
+export const COMPUTING_IMAGES = {
   desk: drawDesk,
   keyboard: drawKeyboard,
   'latency-chart': drawLatencyChart,

@@ -20,10 +20,8 @@ async function encodeAnimation(animation: Animation, outputArguments: string[]):
   execFileSync('ffmpeg', [...inputArguments, ...outputArguments], { input: Buffer.concat(frames) });
 }
 
-export async function writeWebp(picture: SvgImage, filePath: string): Promise<void> {
-  await sharp(Buffer.from(picture.svg))
-    .webp({ quality: 86, smartSubsample: true })
-    .toFile(filePath);
+export async function writeWebp(image: SvgImage, filePath: string): Promise<void> {
+  await sharp(Buffer.from(image.svg)).webp({ quality: 86, smartSubsample: true }).toFile(filePath);
 }
 
 export function writeGif(animation: Animation, filePath: string): Promise<void> {

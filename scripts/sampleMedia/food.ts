@@ -199,7 +199,7 @@ function drawTomatoes(): SvgImage {
   ]);
 }
 
-export const FOOD_PICTURES = {
+export const FOOD_IMAGES = {
   shakshuka: drawShakshuka,
   'lemon-tart': drawLemonTart,
   tomatoes: drawTomatoes,

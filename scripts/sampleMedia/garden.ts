@@ -92,4 +92,4 @@ function drawTulips(): SvgImage {
   ]);
 }
 
-export const GARDEN_PICTURES = { carrot: drawCarrot, tulips: drawTulips };
+export const GARDEN_IMAGES = { carrot: drawCarrot, tulips: drawTulips };

@@ -22,7 +22,7 @@ function drawIcon(backgroundColor: string, symbol: Markup): SvgImage {
   ]);
 }
 
-export const ICON_PICTURES: Record<string, () => SvgImage> = {
+export const ICON_IMAGES: Record<string, () => SvgImage> = {
   'icon-science': () =>
     drawIcon('#12909c', [
       fillPath('M-26 6H26L44 42H-44Z', GOLD),

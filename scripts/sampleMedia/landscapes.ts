@@ -239,7 +239,7 @@ function drawLighthouse(): SvgImage {
   ]);
 }
 
-export const LANDSCAPE_PICTURES = {
+export const LANDSCAPE_IMAGES = {
   'ridge-sunrise': drawRidgeSunrise,
   'mountain-lake': drawMountainLake,
   'night-camp': drawNightCamp,

@@ -164,7 +164,7 @@ function drawHarbourHouses(): SvgImage {
   ]);
 }
 
-export const NEWS_PICTURES = {
+export const NEWS_IMAGES = {
   'night-train': drawNightTrain,
   'wind-farm': drawWindFarm,
   'harbour-houses': drawHarbourHouses,

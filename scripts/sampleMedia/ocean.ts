@@ -260,7 +260,7 @@ function drawOceanZones(): SvgImage {
   ]);
 }
 
-export const OCEAN_PICTURES = {
+export const OCEAN_IMAGES = {
   'seagrass-meadow': drawSeagrassMeadow,
   'ocean-zones': drawOceanZones,
 };

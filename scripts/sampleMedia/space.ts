@@ -179,7 +179,7 @@ function drawMoonFrame(progress: number): SvgImage {
   ]);
 }
 
-export const SPACE_PICTURES = {
+export const SPACE_IMAGES = {
   saturn: drawSaturn,
   'observatory-comet': drawObservatoryComet,
   aurora: drawAurora,

@@ -9,8 +9,8 @@ interface DeferredPages {
 }
 
 /**
- * Holds back a replacement of the first page while `isTouchedOrScrolled` is true, so that a response never
- * moves the list under the reader. Appended pages and a new `listKey` apply at once.
+ * Holds back a replacement of the first page while `isTouchedOrScrolled` is true, so that a
+ * response never moves the visible rows. Appended pages and a new `listKey` apply at once.
  */
 export function useDeferredPages(
   pages: PostPage[] | undefined,

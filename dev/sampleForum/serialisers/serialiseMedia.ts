@@ -24,7 +24,7 @@ function getStillFileName(fileName: MediaFileName): string {
   return fileName.replace(/\.gif$/, '.webp');
 }
 
-/** Each picture is bundled at one size, so all its resolutions have the URL of `source`. */
+/** Each image is bundled at one size, so all its resolutions have the URL of `source`. */
 function createResolutions(source: ImageSource): ImageSource[] {
   return PREVIEW_WIDTHS.filter((width) => width <= source.width).map((width) => ({
     url: source.url,
