@@ -1,10 +1,12 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { MAX_FORUM_RESPONSE_BYTES, MAX_SUBSCRIPTION_COUNT } from '../src/constants/limits';
 import { SummaryError } from '../src/services/summaries/SummaryError';
 import type { AppServices } from '../src/types/services';
 import { waitForMs } from '../src/utils/waitForMs';
 import type { RequestHandler } from './fakes/createFakeHttpAdapter';
 import { createFakeSummariser } from './fakes/createFakeSummariser';
 import { createFakeCloud, createFakeSyncStore } from './fakes/createFakeSyncStore';
+import { createMemoryStorage } from './fakes/createMemoryStorage';
 import type { InitialData } from './fakes/createStoredValues';
 
 interface Scenario {
@@ -16,21 +18,28 @@ interface Scenario {
 }
 
 const SLOW_RESPONSE_MS = 4000;
+const SERVER_ERROR_RESPONSE = { status: 500, body: { error: 500 } };
 
-export const POPULATED_DATA: InitialData = {
-  followedNames: [
-    'science',
-    'books',
-    'aww',
-    'news',
-    'space',
-    'AskHistorians',
-    'hiking',
-    'Cooking',
-    'programming',
-    'gardening',
-  ],
-};
+const SAMPLE_COMMUNITY_NAMES = [
+  'science',
+  'books',
+  'aww',
+  'news',
+  'space',
+  'AskHistorians',
+  'hiking',
+  'Cooking',
+  'programming',
+  'gardening',
+];
+
+export const POPULATED_DATA: InitialData = { followedNames: SAMPLE_COMMUNITY_NAMES };
+
+/** With the sample communities, these leave room for one more subscription. */
+const FAILING_COMMUNITY_NAMES = Array.from(
+  { length: MAX_SUBSCRIPTION_COUNT - SAMPLE_COMMUNITY_NAMES.length - 1 },
+  (_, index) => `unreachable${index}`,
+);
 
 const RETURNING_READER_DATA: InitialData = {
   ...POPULATED_DATA,
@@ -78,7 +87,16 @@ export const SCENARIOS: Record<string, Scenario> = {
   'rate-limited': {
     wrapForum: () => () => ({ status: 429, body: { error: 429 }, headers: { 'retry-after': '5' } }),
   },
-  'server-error': { wrapForum: () => () => ({ status: 500, body: { error: 500 } }) },
+  'server-error': { wrapForum: () => () => SERVER_ERROR_RESPONSE },
+  timeout: { wrapForum: () => () => new Promise(() => undefined) },
+  'too-large': { wrapForum: () => () => ({ body: new Uint8Array(MAX_FORUM_RESPONSE_BYTES + 1) }) },
+  'partial-failure': {
+    data: { followedNames: [...SAMPLE_COMMUNITY_NAMES, ...FAILING_COMMUNITY_NAMES] },
+    wrapForum: (forum) => (request) =>
+      request.url.pathname.startsWith('/r/unreachable') || request.url.searchParams.has('after')
+        ? SERVER_ERROR_RESPONSE
+        : forum(request),
+  },
   // Any well-formed client ID gets access.
   'access-refused': {
     wrapForum: (forum) => (request) =>
@@ -88,6 +106,11 @@ export const SCENARIOS: Record<string, Scenario> = {
   },
   'no-model': { services: { summariser: createFakeSummariser('unavailable') } },
   'model-download': { services: { summariser: createFakeSummariser('downloadable') } },
+  'model-download-error': {
+    services: {
+      summariser: { ...createFakeSummariser('downloadable'), downloadModel: rejectCall },
+    },
+  },
   'model-refusal': { services: { summariser: createFailingSummariser('refused') } },
   'sync-off': {
     services: {
@@ -95,6 +118,10 @@ export const SCENARIOS: Record<string, Scenario> = {
     },
   },
   'android-backup': { services: { syncStore: { ...createFakeSyncStore(), mode: 'backup' } } },
+  'storage-corrupt': {
+    services: { storage: createMemoryStorage({ 'wallflower:synced': '{"envelope":' }) },
+  },
+  'storage-full': { services: { storage: { ...createMemoryStorage(), setItem: rejectCall } } },
   'device-errors': {
     services: {
       summariser: createFailingSummariser('failed'),

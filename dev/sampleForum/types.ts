@@ -61,7 +61,7 @@ type Attachment =
   | GalleryAttachment
   | VideoAttachment
   | PollAttachment
-  | { kind: 'image'; fileName: MediaFileName }
+  | { kind: 'image'; fileName: MediaFileName; domain?: string }
   | { kind: 'crosspost'; sourcePostId: string };
 
 export interface SamplePost {

@@ -91,6 +91,12 @@ defineScreenshot(
   scrollListToText('Tap to show'),
 );
 defineScreenshot(
+  'community-external-image',
+  { expectedText: 'imagehost.example' },
+  openRedditPath('/r/programming'),
+  scrollListToText('imagehost.example'),
+);
+defineScreenshot(
   'community-end',
   { expectedText: 'reached the end' },
   openRedditPath('/r/news'),
@@ -108,6 +114,12 @@ defineScreenshot(
   { expectedText: 'Already followed' },
   ...openImport,
   fillField('Communities to import', 'r/tea, /r/books\nchess a!b woodworking'),
+);
+defineScreenshot(
+  'import-over-limit',
+  { scenario: 'partial-failure', expectedText: "don't fit" },
+  ...openImport,
+  fillField('Communities to import', 'tea chess woodworking'),
 );
 defineScreenshot(
   'import-error',

@@ -1,3 +1,4 @@
+import { FORUM_TIMEOUT_MS } from '../../src/constants/limits';
 import { LINK_POST_TITLE } from '../../test/support/sampleContent';
 import { openFirstPostMenu } from '../support/actions';
 import { defineScreenshot } from '../support/defineScreenshot';
@@ -47,6 +48,22 @@ defineScreenshot('feed-server-error', {
   scenario: 'server-error',
   expectedText: 'Reddit is having trouble',
 });
+defineScreenshot('feed-timeout', { scenario: 'timeout', expectedText: 'taking too long' }, (page) =>
+  page.waitForTimeout(FORUM_TIMEOUT_MS),
+);
+defineScreenshot('feed-too-large', { scenario: 'too-large', expectedText: 'too large to load' });
+defineScreenshot('feed-partial-failure', {
+  scenario: 'partial-failure',
+  expectedText: "communities couldn't be loaded",
+});
+defineScreenshot(
+  'feed-next-page-error',
+  { scenario: 'partial-failure', expectedText: 'Reddit is having trouble' },
+  scrollListToText('Reddit is having trouble'),
+  // The list measures its last rows after the first scroll, which moves the footer.
+  (page) => page.waitForTimeout(1000),
+  scrollListToText('Reddit is having trouble'),
+);
 defineScreenshot(
   'feed-menu',
   { scenario, expectedText: 'Hide visited' },

@@ -132,3 +132,4 @@ defineScreenshot(
   openCommentMenu('Thank you for noticing'),
   tapButton('Mute author'),
 );
+defineScreenshot('post-external-image', { expectedText: 'imagehost.example' }, openPost('prg003'));

@@ -83,6 +83,12 @@ defineScreenshot(
   tapButton('Download'),
 );
 defineScreenshot(
+  'summary-download-error',
+  { scenario: 'model-download-error', expectedText: "The download didn't finish" },
+  ...summarisePost,
+  tapButton('Download'),
+);
+defineScreenshot(
   'summary-refused',
   { scenario: 'model-refusal', expectedText: 'No summary' },
   ...summarisePost,

@@ -36,6 +36,16 @@ defineScreenshot(
   ...openSync,
 );
 defineScreenshot(
+  'settings-storage-corrupt',
+  { scenario: 'storage-corrupt', expectedText: 'A copy was kept' },
+  ...openSync,
+);
+defineScreenshot(
+  'settings-storage-full',
+  { scenario: 'storage-full', expectedText: 'Free up some storage' },
+  ...openSync,
+);
+defineScreenshot(
   'settings-tap-action',
   { expectedText: 'Open media' },
   openSetting(/^Tap in Feed/),
@@ -67,6 +77,14 @@ defineScreenshot(
 defineScreenshot(
   'settings-access',
   { expectedText: 'No client ID' },
+  openSetting(/^Reddit access/),
+);
+defineScreenshot(
+  'settings-access-saved',
+  { expectedText: 'Remove client ID' },
+  openSetting(/^Reddit access/),
+  fillField('Client ID', 'sample-client-id'),
+  tapButton('Save'),
   openSetting(/^Reddit access/),
 );
 defineScreenshot(

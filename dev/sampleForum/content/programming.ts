@@ -139,7 +139,7 @@ strcpy(day, day_names[today]);
       score: 3480,
       ageHours: 14,
       flair: 'Show and tell',
-      attachment: { kind: 'image', fileName: 'keyboard.webp' },
+      attachment: { kind: 'image', fileName: 'keyboard.webp', domain: 'imagehost.example' },
       comments: [
         {
           author: 'tabs_and_spaces',

@@ -54,7 +54,7 @@ function serialiseAttachment(post: PostRecord, context: ForumContext): JsonObjec
     case 'image':
       return {
         url: resolveMediaUrl(attachment.fileName),
-        domain: 'i.redd.it',
+        domain: attachment.domain ?? 'i.redd.it',
         post_hint: 'image',
         ...serialisePreview(attachment.fileName, resolveMediaUrl),
       };
